@@ -1,0 +1,17 @@
+export const media = {
+  photo: 'Photo',
+  library: 'Library',
+  camera: 'Camera',
+  shoot: 'Take the photo',
+  turnCamera: 'Switch camera',
+  noCamera: 'Yalla Yam is not allowed to use the camera',
+  cameraFailed: 'The camera did not work. You can pick a photo from the library instead.',
+  numbered: 'Photo {{number}}',
+  shotAt: 'Photo taken at {{time}}',
+  place: '{{number}} of {{total}}',
+  remove: 'Remove photo {{number}}',
+  moveEarlier: 'Move photo {{number}} earlier',
+  uploading: 'Uploading',
+  failed: '“{{name}}” was not uploaded. {{why}}',
+  noRoom: 'There was no room for all of those photos.',
+};

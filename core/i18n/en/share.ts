@@ -1,0 +1,4 @@
+export const share = {
+  share: 'Share',
+  openInApp: 'Open in Yalla Yam',
+};

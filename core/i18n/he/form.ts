@@ -1,0 +1,27 @@
+import type { Hebrew } from '../shape';
+
+export const form: Hebrew<'form'> = {
+  optional: '{{label}} (לא חובה)',
+  required: 'זה שדה חובה.',
+  invalid: 'הערך לא תקין.',
+  chooseOne: 'צריך לבחור אחת מהאפשרויות.',
+  tooShort: 'צריך לפחות {{min}} תווים.',
+  tooLong: 'אפשר עד {{max}} תווים.',
+  badCharacters: 'יש כאן תו שאי אפשר לשמור. כדאי להקליד מחדש.',
+  notNumber: 'צריך להזין מספר.',
+  notWhole: 'צריך להזין מספר שלם.',
+  ambiguousNumber: 'לא ברור אם הנקודה מפרידה אלפים. צריך להזין ספרות בלבד.',
+  tooSmall: 'המינימום הוא {{min}}.',
+  tooBig: 'המקסימום הוא {{max}}.',
+  tooFew: 'צריך לבחור לפחות {{min}}.',
+  tooMany: 'אפשר לבחור עד {{max}}.',
+  badPhone: 'צריך מספר טלפון, למשל \u2066050-234-5678\u2069.',
+  badDate: 'צריך להזין תאריך תקין.',
+  showTyping: 'הצגת מה שהקלדתי',
+  hideTyping: 'הסתרת מה שהקלדתי',
+  fixFields: 'צריך לתקן את השדות המסומנים.',
+  discardTitle: 'לצאת בלי לשמור?',
+  discardBody: 'מה שהזנת כאן לא יישמר.',
+  discard: 'יציאה',
+  keepEditing: 'המשך עריכה',
+};

@@ -1,0 +1,33 @@
+import type { Hebrew } from '../shape';
+
+export const inbox: Hebrew<'inbox'> = {
+  title: 'הודעות',
+  unread_one: 'הודעות, אחת חדשה',
+  unread_two: 'הודעות, שתיים חדשות',
+  unread_other: 'הודעות, {{count}} חדשות',
+  new: 'חדש',
+  none: 'עוד אין הודעות',
+  noneBody: 'לכאן יגיעו התראות גלים ועדכונים על הטרמפים והמודעות שלך.',
+  alert: 'גלים בדרך: {{beach}}',
+  alertBody: '{{when}}: גובה {{height}} מ׳, מחזור {{period}} שנ׳, רוח {{wind}} קמ״ש.',
+  listing_expiring: 'תוקף המודעה שלך עומד לפוג',
+  listing_expiringBody: 'המודעה ״{{title}}״ תרד מהלוח ב־{{date}}. אפשר לחדש אותה.',
+  rideBody: '{{beach}} · {{when}}',
+  ride_joined: 'הצטרפות לנסיעה שלך: {{actor}}',
+  ride_left: 'ביטול הצטרפות לנסיעה שלך: {{actor}}',
+  ride_cancelled: 'הנסיעה שהצטרפת אליה בוטלה',
+  ride_removed: 'הוסרת מהנסיעה',
+  ride_changed: 'השעה, המוצא או החוף של הנסיעה השתנו',
+  ride_withdrawn: 'הנסיעה שהצטרפת אליה כבר לא זמינה',
+  ride_restored: 'הנסיעה שהצטרפת אליה זמינה שוב',
+  ride_found: 'יש טרמפ שמתאים לבקשה שלך',
+  content_hidden: 'תוכן שפרסמת הוסתר: {{thing}}',
+  content_hiddenBody:
+    'התקבלו עליו תלונות, או שייתכן שהוא מפר את התנאים. אם זו טעות, אפשר לפנות לתמיכה.',
+  content_restored: 'תוכן שפרסמת הוחזר: {{thing}}',
+  content_restoredBody: 'הצוות בדק אותו, והוא כבר לא מוסתר.',
+  account_suspended: 'החשבון שלך הושעה',
+  account_suspendedBody: 'אפשר להמשיך לקרוא, אבל לא לפרסם. לבירור אפשר לפנות לתמיכה.',
+  account_restored: 'החשבון שלך פעיל שוב',
+  account_restoredBody: 'התוכן שלך חזר, ואפשר שוב לפרסם.',
+};

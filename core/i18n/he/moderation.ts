@@ -1,0 +1,47 @@
+import type { Hebrew } from '../shape';
+
+export const moderation: Hebrew<'moderation'> = {
+  flag: 'תלונה על התוכן',
+  why: 'מה הבעיה בתוכן?',
+  reason: {
+    spam: 'ספאם או פרסומת',
+    scam: 'הונאה או ציוד גנוב',
+    offensive: 'פוגעני או מטריד',
+    wrong: 'שגוי או מטעה',
+    other: 'משהו אחר',
+  },
+  flagged: 'תודה. הצוות יבדוק את התוכן.',
+  block: 'חסימת החשבון',
+  blockQuestion: 'לחסום את החשבון?',
+  blockBody:
+    'התוכן של החשבון לא יוצג לך, ולא תהיה ביניכם אפשרות ליצור קשר או לנסוע יחד. אפשר לבטל את החסימה בהגדרות.',
+  blockDone: 'החשבון נחסם.',
+  blocked: 'חשבונות חסומים',
+  unblock: 'ביטול החסימה',
+  noneBlocked: 'לא חסמת אף אחד',
+  noneBlockedBody: 'אפשר לחסום חשבון מהתפריט של כל תוכן שפורסם בו.',
+  title: 'תוכן לבדיקה',
+  views: { flagged: 'תלונות', hidden: 'מוסתר', suspended: 'מושעים' },
+  none: {
+    flagged: 'אין תוכן שמחכה לבדיקה',
+    hidden: 'אין תוכן מוסתר',
+    suspended: 'אין חשבונות מושעים',
+  },
+  target: {
+    listing: 'מודעה',
+    ride: 'טרמפ',
+    report: 'דיווח מהחוף',
+    promotion: 'מבצע',
+    business: 'כרטיס עסק',
+  },
+  autoHidden: 'הוסתר אוטומטית',
+  hiddenMark: 'הוסתר על ידי הצוות',
+  hide: 'הסתרה',
+  dismiss: 'דחיית התלונה',
+  restore: 'החזרה לפרסום',
+  suspend: 'השעיית החשבון',
+  suspendQuestion: 'להשעות את החשבון?',
+  suspendBody: 'כל התוכן שלו יוסתר, ולא יהיה אפשר לפרסם ממנו עד לביטול ההשעיה.',
+  suspendDone: 'החשבון הושעה.',
+  lift: 'ביטול ההשעיה',
+};
