@@ -1,0 +1,55 @@
+/** Who hears of what happens to a ride. Conditions are on `rides r` and `ride_joins j`. */
+import { sql, type Db, type Sql } from '../db/db';
+import type { Viewing } from '../http/route';
+import type { RideFacts, RideNoticeKind } from '../inbox/kinds';
+import { notify, type NewNotice } from '../inbox/notify';
+import { counterpartsOf, stillOn, type RideRow } from './queries';
+
+export const factsOf = ({ id, beachId, departAt }: RideRow): RideFacts => ({
+  rideId: id,
+  beachId,
+  departAt,
+});
+
+/** Tells everyone with a seat in those of the rides that are still on. */
+export async function tellJoinersOf(
+  db: Db,
+  rides: Sql,
+  kind: RideNoticeKind,
+  now: Date,
+): Promise<void> {
+  const seats = await db.rows<RideFacts & { userId: string }>(sql`
+    SELECT j.user_id, j.ride_id, r.beach_id, r.depart_at
+    FROM rides r JOIN ride_joins j ON j.ride_id = r.id WHERE ${rides} AND ${stillOn(now)}`);
+  await notify(
+    db,
+    seats.map(({ userId, ...facts }) => ({ userId, kind, facts })),
+    now,
+  );
+}
+
+/** Frees seats on `actorId`'s say: drivers hear that a joiner left, and joiners that they were removed. */
+export async function partWays(db: Db, actorId: string, joins: Sql, now: Date): Promise<void> {
+  const freed = await db.rows<RideFacts & { userId: string; ownerId: string }>(sql`
+    DELETE FROM ride_joins j USING rides r WHERE r.id = j.ride_id AND ${joins} AND ${stillOn(now)}
+    RETURNING j.user_id, r.owner_id, j.ride_id, r.beach_id, r.depart_at`);
+  const notices = freed.map(({ userId, ownerId, ...facts }): NewNotice<RideNoticeKind> =>
+    userId === actorId
+      ? { userId: ownerId, kind: 'ride_left', facts, actorId }
+      : { userId, kind: 'ride_removed', facts },
+  );
+  await notify(db, notices, now);
+}
+
+/** Tells the owners of the requests that an offer fits, once each. */
+export async function tipOff(call: Viewing, offer: RideRow): Promise<void> {
+  if (offer.type !== 'offer' || offer.freeSeats === 0 || offer.hidden) return;
+  const askers = (await counterpartsOf(call, offer)).map(({ ownerId }) => ownerId);
+  const untold = await call.db.rows<{ userId: string }>(sql`
+    INSERT INTO ride_tips SELECT ${offer.id}, unnest(${askers}::uuid[]) ON CONFLICT DO NOTHING RETURNING user_id`);
+  await notify(
+    call.db,
+    untold.map(({ userId }) => ({ userId, kind: 'ride_found', facts: factsOf(offer) })),
+    call.now,
+  );
+}
