@@ -1,0 +1,1 @@
+export { CardEditor as default } from '../../../ui/businesses/CardEditor';

@@ -1,0 +1,1 @@
+export { CardPreviewScreen as default } from '../../../ui/businesses/CardPreviewScreen';

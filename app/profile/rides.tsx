@@ -1,0 +1,1 @@
+export { MyRidesScreen as default } from '../../ui/rides/MyRidesScreen';

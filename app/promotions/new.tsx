@@ -1,0 +1,1 @@
+export { PromotionEditor as default } from '../../ui/businesses/PromotionEditor';

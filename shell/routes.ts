@@ -1,0 +1,2 @@
+/** The files of `app/`, gathered by Metro. */
+export const routes = require.context('../app');
