@@ -34,12 +34,15 @@ export interface Db {
   transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
 }
 
+/** A connection whose peer has vanished would otherwise keep its request waiting for minutes. */
+const IN_TIME = { query_timeout: 10_000 };
+
 const camelCase = (name: string): string =>
   name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
 
 function statements(client: Pool | PoolClient): Omit<Db, 'transaction'> {
   async function rows<Row>({ text, values }: Sql): Promise<Row[]> {
-    const result = await client.query({ text, values, rowMode: 'array' });
+    const result = await client.query({ text, values, rowMode: 'array', ...IN_TIME });
     const names = result.fields.map(({ name }) => camelCase(name));
     return result.rows.map((cells) => {
       const row: Record<string, unknown> = {};
@@ -55,7 +58,8 @@ function statements(client: Pool | PoolClient): Omit<Db, 'transaction'> {
       if (!row) throw new Error(`No row came from: ${query.text}`);
       return row;
     },
-    run: async ({ text, values }) => (await client.query(text, values)).rowCount ?? 0,
+    run: async ({ text, values }) =>
+      (await client.query({ text, values, ...IN_TIME })).rowCount ?? 0,
   };
 }
 
@@ -67,12 +71,12 @@ export function createDb(pool: Pool): Db {
       const inside: Db = { ...statements(client), transaction: (more) => more(inside) };
       let broken = false;
       try {
-        await client.query('BEGIN');
+        await inside.run(sql`BEGIN`);
         const result = await work(inside);
-        await client.query('COMMIT');
+        await inside.run(sql`COMMIT`);
         return result;
       } catch (error) {
-        await client.query('ROLLBACK').catch(() => (broken = true));
+        await inside.run(sql`ROLLBACK`).catch(() => (broken = true));
         throw error;
       } finally {
         client.release(broken);

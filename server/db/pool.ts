@@ -19,6 +19,7 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
   });
   // Without a listener, a dropped connection would end the process. One that is in use also fails
   // its query, and is reported there.

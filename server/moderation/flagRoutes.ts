@@ -37,8 +37,8 @@ export function flagRoutes(settings: Settings): Route[] {
       const target = await lockTarget(db, about);
       const mine = sql`SELECT id, state FROM flags WHERE target_id = ${about.targetId} AND reporter_id = ${user.id}`;
       if (await db.row(mine)) return db.one(mine);
-      if (target.hidden || !target.published) throw new Problem('not_found');
       if (target.authorId === user.id) throw new Problem('own_content');
+      if (target.hidden || !target.published) throw new Problem('not_found');
 
       await flaggings.spend(db, user.id, now);
       await db.run(sql`

@@ -17,6 +17,8 @@ interface Mention {
   last: boolean;
   /** It is all that stands between two commas. */
   alone: boolean;
+  /** It is several words, and so hardly there by chance. */
+  long: boolean;
 }
 
 /** The names in one comma-separated part, leaving out those that name a street. */
@@ -33,7 +35,8 @@ function mentionsIn(part: string): Mention[] {
         BEFORE_A_STREET.has(words[start - 1] ?? '') ||
         AFTER_A_STREET.test(words[end] ?? '') ||
         (BEFORE_A_STREET.has(name) && !last);
-      if (!isStreet) mentions.push({ areas, last, alone: last && start === 0 });
+      if (!isStreet)
+        mentions.push({ areas, last, alone: last && start === 0, long: end - start > 1 });
       start = end - 1;
       break;
     }
@@ -51,10 +54,10 @@ export function resolveAddress(address: string): Area | undefined {
 
   const finer = mentions
     .filter((mention) => mention !== ofTown)
-    .flatMap(({ areas, last }) =>
+    .flatMap(({ areas, last, long }) =>
       town
         ? areas.filter((area) => area.town === town.town)
-        : last && areas.length === 1
+        : (last || long) && areas.length === 1
           ? areas
           : [],
     );

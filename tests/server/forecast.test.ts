@@ -1,37 +1,28 @@
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { unpackBeach } from '../../core/forecast/wire';
 import { HOUR, startOfHour } from '../../core/time';
 import { sampleSource } from '../../dev/server/sampleForecast';
 import { sql } from '../../server/db/db';
-import { beachBySlug, httpClient, startWorld } from '../support/world';
-
-const hilton = beachBySlug('hilton');
-
-async function open(options?) {
-  const world = await startWorld(options);
-  onTestFinished(world.stop);
-  return world;
-}
+import { hilton, inHours } from '../support/samples';
+import { httpClient } from '../support/world';
+import { eventually, openWorld } from './open';
 
 async function beachFrom(client, slug = 'hilton') {
   const { body } = await client.get('/forecast');
   return unpackBeach(body.beaches.find((beach) => beach.slug === slug));
 }
 
-const inHours = (world, hours) =>
-  new Date(startOfHour(world.clock.now()) + hours * HOUR).toISOString();
-
 describe('GET /forecast', () => {
   it('lists the 51 beaches with no hours and no source before any refresh', async () => {
-    const world = await open({ replace: { forecastSource: undefined } });
+    const world = await openWorld({ replace: { forecastSource: undefined } });
     const { body } = await world.guest.get('/forecast');
     expect(body.source).toBeNull();
     expect(body.beaches.map((beach) => beach.hours)).toEqual(Array(51).fill(null));
   });
 
   it('carries the week of every beach in at most 30 kB gzipped', async () => {
-    const world = await open();
+    const world = await openWorld();
     await world.refresh();
     const { body, headers } = await world.guest.get('/forecast');
     expect(headers.get('Content-Encoding')).toBe('gzip');
@@ -42,7 +33,7 @@ describe('GET /forecast', () => {
   });
 
   it('answers 304 until the next refresh changes something', async () => {
-    const world = await open();
+    const world = await openWorld();
     await world.refresh();
     const known = { 'If-None-Match': (await world.guest.get('/forecast')).headers.get('ETag') };
     expect((await world.guest.get('/forecast', undefined, known)).status).toBe(304);
@@ -52,7 +43,7 @@ describe('GET /forecast', () => {
   });
 
   it('rounds on the way in, and keeps what is missing or impossible as null', async () => {
-    const world = await open();
+    const world = await openWorld();
     const hours = [
       {
         time: inHours(world, 1),
@@ -78,7 +69,7 @@ describe('the refresh', () => {
     ['gives nothing', async () => []],
     ['gives no waves', async (hours) => hours.map((hour) => ({ ...hour, waveHeightM: null }))],
   ])('keeps the old rows of a beach for which the source %s', async (_, spoil) => {
-    const world = await open();
+    const world = await openWorld();
     await world.refresh();
     const before = await beachFrom(world.guest);
     const samples = sampleSource(world.clock);
@@ -95,7 +86,7 @@ describe('the refresh', () => {
   });
 
   it('runs on one server of two, again after three hours, and reaches both', async () => {
-    const world = await open();
+    const world = await openWorld();
     const second = await world.addServer();
     const runOnBoth = () =>
       Promise.all([world, second].map(({ jobs }) => jobs.run('refresh-forecast')));
@@ -112,29 +103,25 @@ describe('the refresh', () => {
     expect(await refreshes()).toBe(2);
 
     for (const client of [world.guest, httpClient(second.url)]) {
-      await vi.waitFor(
-        async () => expect((await beachFrom(client)).fetchedAt >= due).toBe(true),
-        10_000,
-      );
+      await eventually(async () => expect((await beachFrom(client)).fetchedAt >= due).toBe(true));
     }
   });
 
   it('reaches a server that was not listening when it happened', async () => {
-    const world = await open();
+    const world = await openWorld();
     const second = await world.addServer();
     await world.db.run(sql`
       SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
     await world.refresh();
-    await vi.waitFor(
-      async () => expect((await beachFrom(httpClient(second.url))).fetchedAt).not.toBeNull(),
-      10_000,
+    await eventually(async () =>
+      expect((await beachFrom(httpClient(second.url))).fetchedAt).not.toBeNull(),
     );
   });
 });
 
 it('keeps each person’s favourites, once each', async () => {
-  const world = await open();
+  const world = await openWorld();
   const [dana, omer] = [await world.person(), await world.person()];
   await dana.put(`/me/favourites/${hilton.id}`);
   await dana.put(`/me/favourites/${hilton.id}`);
