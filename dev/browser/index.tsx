@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 import { YallaYam } from '../../shell/YallaYam';
 import { WIDEST_PHONE, lift } from '../../theme';
 import { browser } from './browser';
+import './hiddenScreens.css';
 
 // As on a phone, a tab that is out of sight is out of the keyboard's and the screen reader's way.
 enableScreens();

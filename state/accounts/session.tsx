@@ -27,6 +27,7 @@ export const loadLogin = ({ secrets }: Device): Promise<Login | null> =>
   secrets
     .get(STORAGE_KEY)
     .then((text): Login | null => JSON.parse(text ?? 'null'))
+    .then((login) => (login?.user.id ? login : null))
     .catch(() => null);
 
 function createSession(initial: Login | null, { secrets }: Device, cache: QueryClient): Session {
