@@ -1,5 +1,5 @@
 import { hilton, ok, postListing, postReport } from '../support/samples';
-import { expect, test } from './support/phone';
+import { test } from './support/phone';
 
 const BEACH = `/beaches/${hilton.id}`;
 

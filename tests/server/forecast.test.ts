@@ -1,7 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { unpackBeach } from '../../core/forecast/wire';
-import { HOUR, startOfHour } from '../../core/time';
 import { sampleSource } from '../../dev/server/sampleForecast';
 import { sql } from '../../server/db/db';
 import { hilton, inHours } from '../support/samples';

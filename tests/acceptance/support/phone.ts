@@ -93,6 +93,7 @@ function drive(page) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async world({}, provide) {
     const world = await startWorld();
     await world.refresh();
