@@ -5,7 +5,7 @@ import { optionalPhotoUrl } from '../../core/media/urls';
 import { decimal, exactText, id, object } from '../../core/validation';
 import { allOf, sql, type Db, type Sql } from '../db/db';
 import { readCursor, toPage } from '../db/paging';
-import { matching } from '../db/textSearch';
+import { containing, needlesOf } from '../db/textSearch';
 import type { Viewing } from '../http/route';
 import { shownTo } from '../moderation/visibility';
 
@@ -31,7 +31,7 @@ export async function directory(
   const wanted = allOf([
     listed(user?.id),
     type && sql`b.type = ${type}`,
-    ...matching(sql`b.search_text`, q),
+    ...containing(sql`b.search_text`, needlesOf(q)),
     after && sql`(${rank}, b.id) > (${after.rank}, ${after.id})`,
   ]);
   const rows = await db.rows<

@@ -24,7 +24,8 @@ export const changesOf = (columns: Columns): Sql =>
   );
 
 export interface Db {
-  rows<Row>(query: Sql): Promise<Row[]>;
+  /** A `prepared` statement is parsed once on each connection, and may keep its plan. */
+  rows<Row>(query: Sql, options?: { prepared: boolean }): Promise<Row[]>;
   row<Row>(query: Sql): Promise<Row | undefined>;
   /** For a statement that always gives a row, such as INSERT … RETURNING. */
   one<Row>(query: Sql): Promise<Row>;
@@ -40,9 +41,20 @@ const IN_TIME = { query_timeout: 10_000 };
 const camelCase = (name: string): string =>
   name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
 
+/** Each takes memory in every connection, so any further ones run unprepared. */
+const MOST_PREPARED = 100;
+const statementNames = new Map<string, string>();
+
+function nameOf(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED)
+    statementNames.set(text, `statement ${statementNames.size}`);
+  return statementNames.get(text);
+}
+
 function statements(client: Pool | PoolClient): Omit<Db, 'transaction'> {
-  async function rows<Row>({ text, values }: Sql): Promise<Row[]> {
-    const result = await client.query({ text, values, rowMode: 'array', ...IN_TIME });
+  async function rows<Row>({ text, values }: Sql, { prepared = false } = {}): Promise<Row[]> {
+    const name = prepared ? nameOf(text) : undefined;
+    const result = await client.query({ name, text, values, rowMode: 'array', ...IN_TIME });
     const names = result.fields.map(({ name }) => camelCase(name));
     return result.rows.map((cells) => {
       const row: Record<string, unknown> = {};

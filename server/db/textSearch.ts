@@ -19,11 +19,11 @@ export const wordsOf = (...texts: unknown[]): string[] => [
 export const searchText = (words: string[]): string => ` ${[...new Set(words)].join(' ')}`;
 
 /**
- * A condition for each word of a query. A word is found anywhere, so גלשן finds לגלשן; one of
- * fewer than three letters only at the start of a word.
+ * What the column must contain for each word of a query. A word is found anywhere, so גלשן finds
+ * לגלשן; one of fewer than three letters only at the start of a word.
  */
-export const matching = (column: Sql, query: string | null | undefined): Sql[] =>
-  wordsOf(query).map((word) => {
-    const start = /^[\p{L}\d]{1,2}$/u.test(word) ? ' ' : '';
-    return sql`${column} LIKE ${`%${start}${word.replace(/[\\%_]/g, '\\$&')}%`}`;
-  });
+export const needlesOf = (query: string | null | undefined): string[] =>
+  wordsOf(query).map((word) => (/^[\p{L}\d]{1,2}$/u.test(word) ? ` ${word}` : word));
+
+export const containing = (column: Sql, needles: string[]): Sql[] =>
+  needles.map((needle) => sql`${column} LIKE ${`%${needle.replace(/[\\%_]/g, '\\$&')}%`}`);

@@ -8,6 +8,7 @@ import { limiter } from '../http/limits';
 import { Problem, found } from '../http/problem';
 import { route, type SignedIn, type Viewing } from '../http/route';
 import type { Services } from '../ports';
+import { sampledShare } from './matchShare';
 import { expiryJob } from './job';
 import * as queries from './queries';
 import { searchListings } from './search';
@@ -15,6 +16,7 @@ import { searchListings } from './search';
 export function market(services: Services): Feature {
   const { settings } = services;
   const postings = limiter(settings, { name: 'listing', most: 100, perMs: DAY });
+  const matchShare = sampledShare();
 
   const shown = async ({ db, user, now }: Viewing, id: string): Promise<Listing> =>
     queries.toListing(
@@ -33,8 +35,8 @@ export function market(services: Services): Feature {
   return {
     jobs: [expiryJob(services.db)],
     routes: [
-      route(endpoints.listListings, ({ db, user, input, now }) =>
-        searchListings(db, settings.publicUrl, input, user?.id, now),
+      route(endpoints.listListings, (call) =>
+        searchListings(call, settings.publicUrl, call.input, matchShare),
       ),
 
       route(endpoints.getListing, (call) => shown(call, call.params.id)),

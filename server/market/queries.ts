@@ -49,6 +49,9 @@ export function toListing(
   };
 }
 
+/** The listings that the market's indexes hold. Some may have just expired. */
+export const ON_SALE = sql`l.state = 'active' AND l.hidden_at IS NULL`;
+
 export const CARD_COLUMNS = sql`l.id, l.title, l.category, l.condition, l.price_ils, l.city, l.city_names, l.length_in, l.litres, l.size`;
 
 const select = (rest: Sql): Sql => sql`

@@ -4,31 +4,38 @@ import type { listListings } from '../../core/market/endpoints';
 import { MAX_PRICE_ILS, type ListingCard } from '../../core/market/listing';
 import { photoUrl } from '../../core/media/urls';
 import { id, object, whole } from '../../core/validation';
-import { allOf, sql, type Db, type Sql } from '../db/db';
+import { allOf, raw, sql, type Sql } from '../db/db';
 import { pastCursor, readCursor, toPage } from '../db/paging';
-import { matching } from '../db/textSearch';
+import { containing, needlesOf } from '../db/textSearch';
+import type { Viewing } from '../http/route';
 import { shownTo } from '../moderation/visibility';
-import { CARD_COLUMNS, PAGE_SIZE } from './queries';
+import type { MatchShare } from './matchShare';
+import { CARD_COLUMNS, ON_SALE, PAGE_SIZE } from './queries';
 
 type Search = InputOf<typeof listListings>;
 
 interface Row extends Omit<ListingCard, 'photos' | 'status'> {
-  listedAt: string;
+  listedMs: number;
   photoId: string;
 }
 
 const priceKey = object({ price: whole(0, MAX_PRICE_ILS).required(), id: id().required() });
 
-function ordering({ sort, cursor }: Search): {
+interface Ordering {
   order: Sql;
   after?: Sql;
+  /** The share of matches at which both ways of searching 100,000 listings cost the same. */
+  commonFrom: number;
   keyOf(row: Row): Record<string, string | number>;
-} {
+}
+
+function ordering({ sort, cursor }: Search): Ordering {
   if (!sort || sort === 'newest') {
     return {
       order: sql`l.listed_at DESC, l.id DESC`,
       after: pastCursor(cursor, sql`l.listed_at, l.id`, 'DESC'),
-      keyOf: (row) => ({ at: row.listedAt, id: row.id }),
+      commonFrom: 0.005,
+      keyOf: (row) => ({ at: new Date(row.listedMs).toISOString(), id: row.id }),
     };
   }
   const key = readCursor(priceKey, cursor);
@@ -36,6 +43,7 @@ function ordering({ sort, cursor }: Search): {
   return {
     order: sql`l.price_ils ${direction}, l.id ${direction}`,
     after: key && sql`(l.price_ils, l.id) ${past} (${key.price}, ${key.id})`,
+    commonFrom: 0.012,
     keyOf: (row) => ({ price: row.priceIls, id: row.id }),
   };
 }
@@ -45,32 +53,62 @@ const within = (column: Sql, least?: number | null, most?: number | null): (Sql 
   most != null && sql`${column} <= ${most}`,
 ];
 
-export async function searchListings(
-  db: Db,
-  publicUrl: string,
+/**
+ * Common words fill a page soonest by reading the market in order, and rare ones through the trigram
+ * index. `OFFSET 0` keeps PostgreSQL from merging the two steps and choosing the other way.
+ */
+async function foundBy(
+  call: Viewing,
   search: Search,
-  viewerId: string | undefined,
-  now: Date,
-): Promise<Page<ListingCard>> {
-  const { order, after, keyOf } = ordering(search);
-  const wanted = allOf([
-    sql`l.state = 'active' AND l.hidden_at IS NULL AND l.expires_at > ${now}`,
-    shownTo(viewerId, sql`l.seller_id`),
-    search.category && sql`l.category = ${search.category}`,
+  { order, after, commonFrom }: Ordering,
+  matchShare: MatchShare,
+): Promise<Sql> {
+  const needles = needlesOf(search.q);
+  const shelf = allOf([ON_SALE, search.category && sql`l.category = ${search.category}`]);
+  const filters = allOf([
     search.condition && sql`l.condition = ${search.condition}`,
     ...within(sql`l.price_ils`, search.minPrice, search.maxPrice),
     ...within(sql`l.length_in`, search.minLengthIn, search.maxLengthIn),
     ...within(sql`l.litres`, search.minLitres, search.maxLitres),
-    ...matching(sql`l.search_text`, search.q),
     after,
   ]);
-  const rows = await db.rows<Row>(sql`
-    SELECT ${CARD_COLUMNS}, l.listed_at,
+  if (needles.length === 0) return sql`listings l WHERE ${shelf} AND ${filters}`;
+  if ((await matchShare(call, needles, search.category)) > commonFrom) {
+    // strpos can use no index, but reads Hebrew four times as fast as LIKE.
+    const words = allOf(needles.map((needle) => sql`strpos(l.search_text, ${needle}) > 0`));
+    return sql`(SELECT * FROM listings l WHERE ${shelf} AND ${filters} ORDER BY ${order} OFFSET 0) l WHERE ${words}`;
+  }
+  const words = allOf(containing(sql`l.search_text`, needles));
+  return sql`(SELECT * FROM listings l WHERE ${shelf} AND ${words} OFFSET 0) l WHERE ${filters}`;
+}
+
+export async function searchListings(
+  call: Viewing,
+  publicUrl: string,
+  search: Search,
+  matchShare: MatchShare,
+): Promise<Page<ListingCard>> {
+  const by = ordering(search);
+  // PostgreSQL keeps a plan only when it knows the limit.
+  const query = sql`
+    SELECT ${CARD_COLUMNS}, round(date_part('epoch', l.listed_at) * 1000) AS listed_ms,
       (SELECT media_id FROM listing_photos WHERE listing_id = l.id AND position = 1) AS photo_id
-    FROM listings l WHERE ${wanted} ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`);
-  return toPage(rows, PAGE_SIZE, keyOf, ({ listedAt: _, photoId, ...card }) => ({
-    ...card,
-    photos: [photoUrl(publicUrl, photoId)],
+    FROM ${await foundBy(call, search, by, matchShare)}
+      AND l.expires_at > ${call.now} AND ${shownTo(call.user?.id, sql`l.seller_id`)}
+    ORDER BY ${by.order} LIMIT ${raw(String(PAGE_SIZE + 1))}`;
+  const rows = await call.db.rows<Row>(query, { prepared: true });
+  return toPage(rows, PAGE_SIZE, by.keyOf, (row) => ({
+    id: row.id,
+    title: row.title,
+    category: row.category,
+    condition: row.condition,
+    priceIls: row.priceIls,
+    city: row.city,
+    cityNames: row.cityNames,
+    lengthIn: row.lengthIn,
+    litres: row.litres,
+    size: row.size,
+    photos: [photoUrl(publicUrl, row.photoId)],
     status: 'active',
   }));
 }

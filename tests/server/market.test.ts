@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { LISTING, idsAt, itemsAt, noticeKinds, ok, postListing } from '../support/samples';
-import { startWorld } from '../support/world';
+import { httpClient, startWorld } from '../support/world';
 import { openWorld } from './open';
 
 const DAY_MINUTES = 24 * 60;
@@ -184,4 +184,35 @@ it('reminds once three days before expiry, and expires at 60 days with no job', 
   await world.jobs.run('expire-listings');
   await ok(seller.post(`/listings/${id}/renew`));
   expect(await idsAt(world.guest, '/listings')).toEqual([id, newer.id]);
+});
+
+it('finds the same pages whether it reads the market in order or through the index', async () => {
+  const world = await openWorld();
+  // A server that sampled the market while it was empty takes every word for rare.
+  await ok(world.guest.get('/listings?q=fish'));
+  const seller = await world.person();
+  const photos = [await seller.upload()];
+  for (let index = 0; index < 40; index++) {
+    const title = index % 4 ? `גלשן fish 100% ${index}` : 'ליש a_b';
+    await postListing(seller, { title, photos, priceIls: (index % 7) * 100 });
+  }
+  const sampledLater = httpClient((await world.addServer()).url);
+
+  for (const [query, count] of [
+    ['q=גלשן fi', 30],
+    ['q=100%25&sort=dearest', 30],
+    ['q=a_b&sort=cheapest&minPrice=100', 8],
+    ['q=fish&category=sup', 0],
+  ]) {
+    const pagesOf = async (client) => {
+      const { items, nextCursor } = await ok(client.get(`/listings?${query}`));
+      return [
+        ...items,
+        ...(nextCursor ? await itemsAt(client, `/listings?${query}&cursor=${nextCursor}`) : []),
+      ].map(({ id }) => id);
+    };
+    const ids = await pagesOf(world.guest);
+    expect(new Set(ids).size).toBe(count);
+    expect(await pagesOf(sampledLater)).toEqual(ids);
+  }
 });

@@ -30,10 +30,15 @@ CREATE TABLE listings (
 );
 CREATE INDEX ON listings (seller_id, created_at, id);
 CREATE INDEX ON listings (expires_at) WHERE state = 'active';
-CREATE INDEX ON listings (listed_at, id) WHERE state = 'active' AND hidden_at IS NULL;
-CREATE INDEX ON listings (price_ils, id) WHERE state = 'active' AND hidden_at IS NULL;
-CREATE INDEX ON listings (category, listed_at, id) WHERE state = 'active' AND hidden_at IS NULL;
-CREATE INDEX ON listings (category, price_ils, id) WHERE state = 'active' AND hidden_at IS NULL;
+-- One for each order of the market. The columns after `id` let a filter skip rows inside the index.
+CREATE INDEX listings_by_age ON listings (listed_at, id, price_ils, length_in, litres, condition)
+  WHERE state = 'active' AND hidden_at IS NULL;
+CREATE INDEX listings_by_price ON listings (price_ils, id, length_in, litres, condition)
+  WHERE state = 'active' AND hidden_at IS NULL;
+CREATE INDEX category_by_age ON listings (category, listed_at, id, price_ils, length_in, litres, condition)
+  WHERE state = 'active' AND hidden_at IS NULL;
+CREATE INDEX category_by_price ON listings (category, price_ils, id, length_in, litres, condition)
+  WHERE state = 'active' AND hidden_at IS NULL;
 CREATE INDEX listings_search ON listings USING gin (search_text gin_trgm_ops, category)
   WITH (fastupdate = off) WHERE state = 'active' AND hidden_at IS NULL;
 
