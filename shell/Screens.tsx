@@ -9,6 +9,17 @@ import { useColors } from '../theme';
 import { Direction } from '../ui/Direction';
 import { routes } from './routes';
 
+const LIKELY_NEXT = /\(tabs\)|beaches/;
+
+/** Runs the code of the screens that are a tap away, so that the first tap need not. */
+function warmUp(): () => void {
+  const timers = routes
+    .keys()
+    .filter((key) => LIKELY_NEXT.test(key))
+    .map((key, index) => setTimeout(() => routes(key), 500 + 50 * index));
+  return () => timers.forEach(clearTimeout);
+}
+
 /** The router, shown once the saved answers are back in the cache. */
 export function Screens(): ReactNode {
   const restoring = useIsRestoring();
@@ -16,7 +27,9 @@ export function Screens(): ReactNode {
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
-    if (!restoring) hideSplash();
+    if (restoring) return undefined;
+    hideSplash();
+    return warmUp();
   }, [restoring]);
 
   if (restoring) return null;

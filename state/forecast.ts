@@ -48,10 +48,12 @@ export function useBeachName(id: string | null | undefined): string {
   return beach ? beachName(beach, locale) : '';
 }
 
-export function useFavourites(): Reading<unknown> & { ids: ReadonlySet<string> } {
-  const reading = useRead(listFavourites, {}, { saved: true });
-  const items = reading.data?.items;
-  return { ...reading, ids: useMemo(() => new Set(items?.map(({ id }) => id)), [items]) };
+export const useFavourites = (): Reading<Page<{ id: string }>> =>
+  useRead(listFavourites, {}, { saved: true });
+
+export function useFavouriteIds(): ReadonlySet<string> {
+  const items = useFavourites().data?.items;
+  return useMemo(() => new Set(items?.map(({ id }) => id)), [items]);
 }
 
 /** The change shows at once, and is taken back if the server refuses it. */

@@ -10,6 +10,7 @@ import { IconButton } from './Button';
 import { DOCK_HEIGHT } from './Dock';
 import { Column, Row } from './Flow';
 import { CaretLeftIcon } from './icons';
+import { usePainted } from './painted';
 import { Txt } from './Txt';
 
 /** Also from a screen that a link opened with nothing behind it. */
@@ -39,6 +40,7 @@ export function Screen({ title, tab, action, menu, footer, children }: ScreenPro
   const styles = useStyles();
   const t = useT();
   const insets = useSafeAreaInsets();
+  const painted = usePainted();
   const bottom = Math.max(insets.bottom, gap.md);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -55,7 +57,7 @@ export function Screen({ title, tab, action, menu, footer, children }: ScreenPro
         </Row>
       </Row>
       <ClearanceContext value={footer ? 0 : bottom + (tab ? DOCK_HEIGHT : 0)}>
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>{(painted || !tab) && children}</View>
       </ClearanceContext>
       {footer && <Column style={[styles.footer, { paddingBottom: bottom }]}>{footer}</Column>}
     </KeyboardAvoidingView>

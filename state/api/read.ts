@@ -58,7 +58,14 @@ export function useRead<E extends Endpoint>(
     ...toQueryOptions(options),
   });
   const data = isMisleading(query) ? undefined : query.data;
-  return { data: data as OutputOf<E> | undefined, error: query.error, refetch: query.refetch };
+  return {
+    data: data as OutputOf<E> | undefined,
+    refetch: query.refetch,
+    // A getter, so that a failure renders only the components that show it.
+    get error() {
+      return query.error;
+    },
+  };
 }
 
 type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : never;

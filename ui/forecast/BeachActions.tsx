@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { screens } from '../../core/screens';
 import { useGate } from '../../state/accounts/gate';
-import { useFavourites, useSetFavourite } from '../../state/forecast';
+import { useFavouriteIds, useSetFavourite } from '../../state/forecast';
 import { useT } from '../../state/preferences';
 import { Button, IconButton } from '../Button';
 import { Row } from '../Flow';
@@ -12,7 +12,7 @@ export function FavouriteButton({ beachId }: { beachId: string }): ReactNode {
   const t = useT();
   const { pass } = useGate();
   const setFavourite = useSetFavourite();
-  const on = useFavourites().ids.has(beachId);
+  const on = useFavouriteIds().has(beachId);
   return (
     <IconButton
       icon={StarIcon}

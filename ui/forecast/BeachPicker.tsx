@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { beachCity, searchBeaches, shortBeachName } from '../../core/forecast/beach';
 import { sortBeaches } from '../../core/forecast/listOrder';
-import { useBeachName, useFavourites, useForecast } from '../../state/forecast';
+import { useBeachName, useFavouriteIds, useForecast } from '../../state/forecast';
 import { useHere } from '../../state/location';
 import { useLocale, useT } from '../../state/preferences';
 import { Blank } from '../Blank';
@@ -26,7 +26,7 @@ function Matches({ query, onPick }: { query: string; onPick: Props['onPick'] }):
   const locale = useLocale();
   const { point } = useHere();
   const forecast = useForecast();
-  const favourites = useFavourites().ids;
+  const favourites = useFavouriteIds();
   if (!forecast.data) return <Pending reading={forecast} />;
 
   const beaches = sortBeaches(searchBeaches(forecast.data.beaches, query), locale, point).sort(

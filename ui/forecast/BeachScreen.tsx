@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 import { beachName } from '../../core/forecast/beach';
 import { useBeach, useForecast } from '../../state/forecast';
 import { useLocale, useT } from '../../state/preferences';
+import { usePainted } from '../painted';
 import { Missing, Pending } from '../Pending';
-import { Screen } from '../Screen';
+import { Controls, Screen } from '../Screen';
 import { ShareButton } from '../ShareButton';
 import { BeachActions } from './BeachActions';
 import { BeachWeek } from './BeachWeek';
+import { NowPanel } from './NowPanel';
 
 export function BeachScreen({ id }: { id: string }): ReactNode {
   const t = useT();
   const locale = useLocale();
   const forecast = useForecast();
   const beach = useBeach(id);
+  const painted = usePainted();
   if (!beach)
     return (
       <Screen title={t('forecast.beach')}>
@@ -25,9 +28,15 @@ export function BeachScreen({ id }: { id: string }): ReactNode {
     <Screen
       title={name}
       action={<ShareButton kind="beaches" id={id} title={name} />}
-      footer={<BeachActions beachId={id} />}
+      footer={painted && <BeachActions beachId={id} />}
     >
-      <BeachWeek beach={beach} />
+      {painted ? (
+        <BeachWeek beach={beach} />
+      ) : (
+        <Controls>
+          <NowPanel beach={beach} mapless />
+        </Controls>
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { beachCity, shortBeachName } from '../../core/forecast/beach';
 import { screens } from '../../core/screens';
 import { useGate } from '../../state/accounts/gate';
-import { useFavourites, useForecast, useSetFavourite } from '../../state/forecast';
+import { useFavouriteIds, useFavourites, useForecast, useSetFavourite } from '../../state/forecast';
 import { useLocale, useT } from '../../state/preferences';
 import { Button } from '../Button';
 import { Column, Row } from '../Flow';
@@ -22,9 +22,10 @@ export function FavouritesScreen(): ReactNode {
   const setFavourite = useSetFavourite();
   const forecast = useForecast();
   const favourites = useFavourites();
+  const ids = useFavouriteIds();
   const [picking, setPicking] = useState(false);
   const beaches = favourites.data
-    ? forecast.data?.beaches.filter(({ id }) => favourites.ids.has(id))
+    ? forecast.data?.beaches.filter(({ id }) => ids.has(id))
     : undefined;
 
   return (

@@ -5,7 +5,7 @@ import { sortBeaches } from '../../core/forecast/listOrder';
 import { REGIONS, type Region } from '../../core/forecast/types';
 import { beachesOfInterest, headline, sortByBestToday } from '../../core/forecast/windows';
 import { kmBetween } from '../../core/geo';
-import { useFavourites, useForecast } from '../../state/forecast';
+import { useFavouriteIds, useForecast } from '../../state/forecast';
 import { useHere } from '../../state/location';
 import { useNow } from '../../state/now';
 import { useLocale, usePreferences, useT } from '../../state/preferences';
@@ -43,7 +43,7 @@ const Beaches = memo(function Beaches({ query }: { query: string }): ReactNode {
   const { level } = usePreferences();
   const { point } = useHere();
   const forecast = useForecast();
-  const favourites = useFavourites().ids;
+  const favourites = useFavouriteIds();
   const reports = useFreshReports();
   const [region, setRegion] = useState<Region>();
   const [bestFirst, setBestFirst] = useState(false);

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { beachCity, beachName } from '../../core/forecast/beach';
 import { hourAt } from '../../core/forecast/hours';
 import { rate } from '../../core/forecast/rating';
@@ -20,8 +20,16 @@ import { Txt } from '../Txt';
 import { RatingGuide } from './RatingGuide';
 import { GradeLabel, Height, HourFacts } from './Readings';
 
+const MAP_HEIGHT = 104;
+
+interface Props {
+  beach: BeachForecast;
+  /** Leaves the map's place empty. */
+  mapless?: boolean;
+}
+
 /** Where the beach is, and what the sea there is doing in this hour. */
-export const NowPanel = memo(function NowPanel({ beach }: { beach: BeachForecast }): ReactNode {
+export const NowPanel = memo(function NowPanel({ beach, mapless }: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
   const { ask } = usePrompts();
@@ -29,7 +37,9 @@ export const NowPanel = memo(function NowPanel({ beach }: { beach: BeachForecast
   const rating = rate(hour, beach.facingDeg, usePreferences().level);
   return (
     <Panel bare>
-      <StillMap at={beach} label={beachName(beach, locale)} height={104} />
+      <View style={styles.map}>
+        {!mapless && <StillMap at={beach} label={beachName(beach, locale)} height={MAP_HEIGHT} />}
+      </View>
       <Column space="md" style={styles.body}>
         <Column space="none">
           <Txt
@@ -62,6 +72,7 @@ export const NowPanel = memo(function NowPanel({ beach }: { beach: BeachForecast
 });
 
 const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT },
   body: { padding: gap.gutter, paddingTop: gap.md },
   apart: { justifyContent: 'space-between' },
   grade: { flexDirection: 'row', alignItems: 'center', gap: gap.xs },
