@@ -66,9 +66,11 @@ export function writeGribFiles(folder: string, files: GribFile[]): void {
     execFileSync('codes_info', ['-s'], { encoding: 'utf8' }).trim(),
     'GRIB2.tmpl',
   );
-  execFileSync('grib_filter', ['-', sample], {
-    input: GRID + files.flatMap((file) => rulesFor(folder, file)).join(''),
-  });
+  // ecCodes parses only a few thousand rules at a time.
+  for (let start = 0; start < files.length; start += 50) {
+    const rules = files.slice(start, start + 50).flatMap((file) => rulesFor(folder, file));
+    execFileSync('grib_filter', ['-', sample], { input: GRID + rules.join('') });
+  }
 }
 
 /** Seven days of both models, as NOAA steps them: hourly to 120 hours, then every three. */
@@ -78,8 +80,12 @@ export function wholeRun(startingNear: number): GribFile[] {
     (step) => step <= 120 || step % 3 === 0,
   );
   return steps.flatMap((step) => {
+    // A slow wave, and a jitter that keeps the hours from compressing better than real ones.
     const varying = (middle: number, swing: number, hours: number) => (lat: number, lng: number) =>
-      middle + swing * Math.sin(step / hours + lat * 2 + lng * 3);
+      middle +
+      swing *
+        (0.85 * Math.sin(step / hours + lat * 2 + lng * 3) +
+          0.15 * Math.sin(step ** 2 * lat * lng * hours));
     const waves = {
       swh: varying(1.3, 1, 11),
       perpw: varying(7, 3, 17),
