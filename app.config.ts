@@ -55,11 +55,12 @@ const config: ExpoConfig = {
       backgroundColor: NAVY,
     },
     googleServicesFile: process.env.ANDROID_PUSH_CONFIG,
-    // Expo's template and modules ask for these. The system's photo picker needs none of them.
+    // Expo's template and modules ask for these. The app needs none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -99,7 +99,12 @@ const useStyles = themed((colors) => ({
   grow: { flexGrow: 1, flexShrink: 1 },
   filled: { backgroundColor: colors.accent },
   quiet: { backgroundColor: colors.wash },
-  floating: { backgroundColor: colors.frost, boxShadow: lift.floating },
+  floating: {
+    backgroundColor: colors.frost,
+    borderWidth: 1,
+    borderColor: colors.panelEdge,
+    boxShadow: lift.floating,
+  },
   plain: {},
   danger: { backgroundColor: colors.dangerWash },
 }));

@@ -53,7 +53,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
             </Txt>
             {typeof value === 'string' ? (
               <Txt size="strong" written centred style={styles.value}>
-                {value}
+                {value.replaceAll('\u00a0', ' ')}
               </Txt>
             ) : (
               value

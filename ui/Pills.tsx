@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { TOUCH, corner, gap, themed } from '../theme';
 import type { Glyph } from './icons';
 import { Mark } from './Mark';
-import { Tap, tick } from './Tap';
+import { Tap, tick, type TapProps } from './Tap';
 import { Txt } from './Txt';
 
 interface PillProps {
@@ -14,9 +14,18 @@ interface PillProps {
   icon?: Glyph;
   role?: 'radio' | 'checkbox' | 'button';
   fill?: boolean;
+  style?: TapProps['style'];
 }
 
-export function Pill({ label, on, onPress, icon, role = 'checkbox', fill }: PillProps): ReactNode {
+export function Pill({
+  label,
+  on,
+  onPress,
+  icon,
+  role = 'checkbox',
+  fill,
+  style,
+}: PillProps): ReactNode {
   const styles = useStyles();
   const tone = on ? 'onAccent' : 'heading';
   return (
@@ -27,7 +36,7 @@ export function Pill({ label, on, onPress, icon, role = 'checkbox', fill }: Pill
         tick();
         onPress();
       }}
-      style={[styles.pill, fill && styles.fill, on && styles.on]}
+      style={[styles.pill, fill && styles.fill, style, on && styles.on]}
     >
       {icon && <Mark icon={icon} size={18} tone={tone} filled={on && role !== 'button'} />}
       <Txt size="control" tone={tone} centred>
@@ -63,6 +72,7 @@ export function Pills<T>({ label, options, value, onChange, fill }: PillsProps<T
           {...shown}
           role="radio"
           fill={fill}
+          style={fill && options.length > 4 && styles.threeToRow}
           on={own === value}
           onPress={() => onChange(own)}
         />
@@ -99,6 +109,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.wash,
   },
   fill: { flexGrow: 1, paddingHorizontal: 6 },
+  threeToRow: { minWidth: '25%' },
   on: { backgroundColor: colors.accent },
   set: { flexDirection: 'row', gap: 6 },
   wrap: { flexWrap: 'wrap' },

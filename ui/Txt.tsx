@@ -57,7 +57,7 @@ export function Txt({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   grow: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -23,7 +23,7 @@ const STYLE = new Html(`
   table { width: 100%; border-collapse: collapse }
   th, td { padding: 8px 0; border-top: 1px solid #8884; text-align: start }
   label { display: block; margin-top: 16px }
-  input:not([type=checkbox]) { width: 100%; padding: 12px; border: 1px solid var(--muted); border-radius: 14px; font: inherit }
+  input:not([type=checkbox]) { width: 100%; padding: 12px; border: 1px solid var(--muted); border-radius: 14px; background: none; font: inherit }
   .button { display: block; width: 100%; margin-top: 16px; padding: 12px; border: 0; border-radius: 99px;
     background: var(--accent); color: var(--on-accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none }
   .quiet { background: #8883; color: var(--heading) }

@@ -158,7 +158,7 @@ test('the search, the filters and the place in the list survive a visit to a lis
     ),
   );
   const phone = await open('/market');
-  await phone.type({ 'Search gear, brand or city': 'board' });
+  await phone.type({ 'Search gear or city': 'board' });
   await phone.tap('Sort and filter');
   await phone.pick('Lowest price');
   await phone.type({ 'Price from': '102', 'Length up to': "8'1" });
@@ -174,7 +174,7 @@ test('the search, the filters and the place in the list survive a visit to a lis
   await phone.seeNo('Board 38');
   await phone.tapEach(/Board 37/, 'Back');
   await expect(phone.text('Board 37')).toBeInViewport();
-  await expect(phone.field('Search gear, brand or city')).toHaveValue('board');
+  await expect(phone.field('Search gear or city')).toHaveValue('board');
 });
 
 test('Share gives a link to a page that shows a hostile title as text', async ({ open, world }) => {

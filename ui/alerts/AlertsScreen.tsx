@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Alert } from '../../core/alerts/alert';
-import { deleteAlert, listAlerts, updateAlert } from '../../core/alerts/endpoints';
+import { deleteAlert, getAlert, listAlerts, updateAlert } from '../../core/alerts/endpoints';
 import { formatClock, weekdayName } from '../../core/format';
 import { screens } from '../../core/screens';
 import { ltr } from '../../core/text';
@@ -27,8 +27,8 @@ import { PushHint } from './PushHint';
 function AlertPanel({ alert }: { alert: Alert }): ReactNode {
   const t = useT();
   const { pass } = useGate();
-  const update = useWrite(updateAlert, [listAlerts]);
-  const remove = useWrite(deleteAlert, [listAlerts]);
+  const update = useWrite(updateAlert, [listAlerts, getAlert]);
+  const remove = useWrite(deleteAlert, [listAlerts, getAlert]);
   const params = { id: alert.id };
   const days =
     alert.days.length === 7

@@ -1,6 +1,6 @@
 export const form = {
   optional: '{{label}} (optional)',
-  required: 'This is needed.',
+  required: 'This is required.',
   invalid: 'This value is not valid.',
   chooseOne: 'Choose one of the options.',
   tooShort: 'Use at least {{min}} characters.',

@@ -1,5 +1,5 @@
 export const market = {
-  search: 'Search gear, brand or city',
+  search: 'Search gear or city',
   listing: 'Listing',
   post: 'Post a listing',
   publish: 'Publish',

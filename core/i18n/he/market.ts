@@ -25,7 +25,7 @@ export const market: Hebrew<'market'> = {
   conditions: { new: 'חדש', used: 'משומש' },
   filters: 'מיון וסינון',
   order: 'מיון',
-  orders: { newest: 'החדשות', cheapest: 'מהזול ליקר', dearest: 'מהיקר לזול' },
+  orders: { newest: 'מהחדש לישן', cheapest: 'מהזול ליקר', dearest: 'מהיקר לזול' },
   minPrice: 'ממחיר',
   maxPrice: 'עד מחיר',
   minLength: 'מאורך',
