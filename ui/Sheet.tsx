@@ -1,6 +1,6 @@
 /** The app's one modal, as a sheet from the bottom or over the whole screen. */
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -52,14 +52,15 @@ export function Sheet({
     <Modal
       isVisible={open}
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       onModalHide={onGone}
       animationInTiming={ms}
       animationOutTiming={ms}
       backdropTransitionInTiming={ms}
       backdropTransitionOutTiming={ms}
-      backdropColor={SCRIM}
       backdropOpacity={size === 'full' ? 1 : 0.55}
       avoidKeyboard
       style={styles.modal}
@@ -96,6 +97,7 @@ export function Sheet({
 
 const useStyles = themed((colors) => ({
   modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: SCRIM },
   sheet: {
     width: '100%',
     maxWidth: WIDEST_PHONE,
