@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const ID = 'app.yallayam';
+const BUILD = Number(process.env.BUILD_NUMBER ?? 1);
 const SAND = '#F4EEE3';
 const NAVY = '#0A1936';
 
@@ -44,11 +45,13 @@ const config: ExpoConfig = {
   locales: { he: localised(TEXTS.he), en: localised(TEXTS.en) },
   ios: {
     bundleIdentifier: ID,
+    buildNumber: String(BUILD),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: ID,
+    versionCode: BUILD,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/mono-icon.png',
