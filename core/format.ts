@@ -51,7 +51,7 @@ export const formatDayAndTime = (t: Translate, at: Instant, now: Instant): strin
   t('common.dayAtTime', { day: formatDay(t, israelDate(at), now), time: formatTime(at) });
 
 /** A length of time in its largest whole unit. */
-export function formatDuration(t: Translate, ms: number): string {
+function formatDuration(t: Translate, ms: number): string {
   if (ms < HOUR) return t('common.minutes', { count: Math.max(1, Math.floor(ms / MINUTE)) });
   if (ms < DAY) return t('common.hours', { count: Math.floor(ms / HOUR) });
   return t('common.days', { count: Math.floor(ms / DAY) });

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { dark, light, type Colors } from './colors';
 
-export { SCRIM, type Colors, type Tone } from './colors';
+export { SCRIM, type Tone } from './colors';
 export * from './measures';
 export * from './type';
 

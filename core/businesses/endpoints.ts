@@ -24,7 +24,7 @@ import {
 } from './business';
 import { toBusinessPhone } from './phone';
 
-export const toHexColour = (typed: string): string | null =>
+const toHexColour = (typed: string): string | null =>
   /^#?[\da-f]{6}$/i.test(typed) ? `#${typed.slice(-6)}` : null;
 
 /** Anything may be left out of a draft. `lat` and `lng` are sent only when the pin was moved. */

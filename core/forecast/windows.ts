@@ -64,7 +64,7 @@ export function bestWindowOf<B extends Beach>(
     .sort(compare)[0];
 }
 
-export function bestToday(beach: BeachForecast, level: Level, now: number): SurfWindow | undefined {
+function bestToday(beach: BeachForecast, level: Level, now: number): SurfWindow | undefined {
   const today = weekFrom(beach.hours, now).find(({ date }) => date === israelDate(now));
   return today && bestWindowOf(beach, today, level, now);
 }

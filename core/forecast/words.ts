@@ -7,7 +7,7 @@ import { STRONG_WIND_KPH, type Rating } from './rating';
 import type { Readings } from './types';
 import { windKind } from './wind';
 
-export const DASH = '–';
+const DASH = '–';
 const LIGHT_WIND_BELOW_KPH = 15;
 
 /** Surfers name height by the body. Each word holds from its bound in metres. */

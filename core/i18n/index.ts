@@ -27,7 +27,7 @@ function load(lng: Locale): i18n {
   return instance;
 }
 
-export const languages: Record<Locale, i18n> = { he: load('he'), en: load('en') };
+const languages: Record<Locale, i18n> = { he: load('he'), en: load('en') };
 
 export const translator = (locale: Locale): Translate => languages[locale].t;
 

@@ -11,7 +11,7 @@ export const CROWDS = ['empty', 'few', 'busy', 'packed'] as const;
 export const ENTRIES = ['easy', 'moderate', 'hard', 'closed'] as const;
 export type WaveBand = (typeof WAVE_BANDS)[number];
 
-export const ON_SITE_KM = 3;
+const ON_SITE_KM = 3;
 export const COOLDOWN_MS = 30 * MINUTE;
 export const FRESH_FOR_MS = 6 * HOUR;
 export const SHOWN_FOR_MS = 24 * HOUR;

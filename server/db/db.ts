@@ -2,7 +2,7 @@
 import type { Pool, PoolClient } from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
-export { join, raw, sql, type Sql };
+export { raw, sql, type Sql };
 
 /** Joins the conditions that are given with AND. */
 export const allOf = (conditions: (Sql | false | '' | null | undefined)[]): Sql =>

@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import type { Form } from './useForm';
 
 /** Why the last try did not go through. */
-export function FormFailure<Values>({ form }: { form: Form<Values> }): ReactNode {
+function FormFailure<Values>({ form }: { form: Form<Values> }): ReactNode {
   const t = useT();
   const failure: string | false =
     form.status ?? (form.submitCount > 0 && !form.isValid && t('form.fixFields'));
