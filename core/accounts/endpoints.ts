@@ -108,10 +108,11 @@ export const requestEmailCode = endpoint({
   input: object({ email }),
 });
 
+/** `currentPassword` is needed as for `setPassword`, but only to replace a verified email. */
 export const setEmail = endpoint({
   method: 'PUT',
   path: '/me/email',
   access: 'self',
-  input: object({ email, code }),
+  input: object({ email, code, currentPassword: password.optional() }),
   output: answer<User>(),
 });

@@ -9,13 +9,13 @@ import {
 } from '../../core/accounts/endpoints';
 import { MINUTE } from '../../core/time';
 import { invalidField } from '../http/problem';
-import { route, routeWithoutTransaction, type Route } from '../http/route';
+import { route, routeWithoutTransaction, type Call, type Route } from '../http/route';
 import { claimPhoto } from '../media/queries';
 import type { Services } from '../ports';
 import { codesOf } from './codes';
 import { deleteAccount } from './deletion';
 import { hashPassword, passwordsOf } from './passwords';
-import { findHolder, loadUser, passwordHashOf, setIdentifier, updateUser } from './queries';
+import { loadUser, passwordHashOf, setIdentifier, updateUser } from './queries';
 import { closeOtherSessions, lockLogin } from './sessions';
 
 /** How long after signing in with a code a forgotten password can be replaced. */
@@ -25,6 +25,17 @@ export function profileRoutes(services: Services): Route[] {
   const { settings } = services;
   const codes = codesOf(services);
   const passwords = passwordsOf(services);
+
+  async function requirePassword(
+    { db, user, now, request }: Omit<Call<typeof getMe>, 'input'>,
+    typed = '',
+  ): Promise<void> {
+    const stored = await passwordHashOf(db, user.id);
+    const justProved = user.provedAt && now.getTime() - Date.parse(user.provedAt) < RESET_WITHIN_MS;
+    if (!stored || justProved) return;
+    if (!(await passwords.matches(user.id, stored, typed, { address: request.ip, now })))
+      throw invalidField('currentPassword', 'accounts.wrongPassword');
+  }
 
   return [
     route(getMe, ({ db, user }) => loadUser(db, settings.publicUrl, user.id)),
@@ -43,17 +54,9 @@ export function profileRoutes(services: Services): Route[] {
       return loadUser(db, settings.publicUrl, user.id);
     }),
 
-    routeWithoutTransaction(setPassword, async ({ db, user, input, now, request }) => {
-      const stored = await passwordHashOf(db, user.id);
-      const justProved =
-        user.provedAt && now.getTime() - Date.parse(user.provedAt) < RESET_WITHIN_MS;
-      if (stored && !justProved) {
-        const right = await passwords.matches(user.id, stored, input.currentPassword ?? '', {
-          address: request.ip,
-          now,
-        });
-        if (!right) throw invalidField('currentPassword', 'accounts.wrongPassword');
-      }
+    routeWithoutTransaction(setPassword, async (call) => {
+      const { db, user, input } = call;
+      await requirePassword(call, input.currentPassword);
       const passwordHash = await hashPassword(input.password);
       return db.transaction(async (tx) => {
         await lockLogin(tx, user);
@@ -70,22 +73,18 @@ export function profileRoutes(services: Services): Route[] {
       }),
     ),
 
-    routeWithoutTransaction(setEmail, ({ user, input: { email, code }, now, request }) =>
-      codes.redeem(
-        { identifier: email, purpose: 'email' },
-        code,
-        { address: request.ip, now },
-        async (tx) => {
-          await lockLogin(tx, user);
-          const holder = await findHolder(tx, email);
-          // Someone else registered this address without proving it. With it gone, nobody could sign in there.
-          if (holder && holder.id !== user.id && !holder.verified)
-            await deleteAccount(services, tx, holder.id, now);
-          await setIdentifier(tx, user.id, email, now);
-          return loadUser(tx, settings.publicUrl, user.id);
-        },
-      ),
-    ),
+    routeWithoutTransaction(setEmail, async (call) => {
+      const { db, user, input, now, request } = call;
+      // A verified email can reset the password, so replacing it is guarded like the password.
+      const before = await loadUser(db, settings.publicUrl, user.id);
+      if (before.emailVerified) await requirePassword(call, input.currentPassword);
+      const subject = { identifier: input.email, purpose: 'email' } as const;
+      return codes.redeem(subject, input.code, { address: request.ip, now }, async (tx) => {
+        await lockLogin(tx, user);
+        await setIdentifier(tx, user.id, input.email, now);
+        return loadUser(tx, settings.publicUrl, user.id);
+      });
+    }),
 
     route(deleteMe, ({ db, user, now }) => deleteAccount(services, db, user.id, now)),
   ];

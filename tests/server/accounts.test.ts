@@ -33,9 +33,9 @@ async function codeFor(world, to = identifier) {
   return lastCode(to.includes('@') ? world.outbox.mail : world.outbox.sms);
 }
 
-async function addEmail(world, person, email) {
+async function addEmail(world, person, email, more = {}) {
   await ok(person.post('/me/email/code', { email }));
-  return person.put('/me/email', { email, code: lastCode(world.outbox.mail) });
+  return person.put('/me/email', { email, code: lastCode(world.outbox.mail), ...more });
 }
 
 describe('a password', () => {
@@ -97,6 +97,15 @@ describe('a password', () => {
       (await logIn(world)).status,
       (await logIn(world, { password: 'a new password' })).status,
     ]).toEqual([401, 200]);
+  });
+
+  it('is needed to replace a verified email', async () => {
+    const world = await openWorld();
+    const dana = await register(world);
+    await ok(addEmail(world, dana, identifier));
+    const replace = (more?) => addEmail(world, dana, 'new@example.com', more);
+    expect((await replace()).body.error.fields).toHaveProperty('currentPassword');
+    expect((await replace({ currentPassword: DANA.password })).body.email).toBe('new@example.com');
   });
 
   it('can be replaced for half an hour after signing in with a code', async () => {
@@ -208,17 +217,13 @@ describe('an identifier that someone else registered first', () => {
     expect(await world.db.run(sql`SELECT FROM device_tokens`)).toBe(0);
   });
 
-  it('moves to the account that proves it, unless it was proved before', async () => {
+  it('is not moved to another account, which would leave its own with no way in', async () => {
     const world = await openWorld();
-    const squatter = await register(world);
-    const [owner, third] = [await world.person(), await world.person()];
-    expect((await addEmail(world, owner, identifier)).body).toMatchObject({
-      email: identifier,
-      emailVerified: true,
-    });
-    expect((await squatter.get('/me')).status).toBe(401);
-    expect((await addEmail(world, third, identifier)).status).toBe(409);
-    expect((await third.get('/me')).body.email).toBe(third.email);
+    const first = await register(world);
+    const second = await world.person();
+    expect((await addEmail(world, second, identifier)).body.error.code).toBe('identifier_taken');
+    expect((await first.get('/me')).body.email).toBe(identifier);
+    expect((await second.get('/me')).body.email).toBe(second.email);
   });
 
   it('cannot be made a moderator until it is proved', async () => {
