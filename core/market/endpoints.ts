@@ -34,7 +34,14 @@ export const listingFields = object({
     .min(1, msg('market.photoNeeded'))
     .max(MAX_PHOTOS)
     .required(msg('market.photoNeeded')),
-  title: line(60).min(3).required(),
+  title: line(60)
+    // PostgreSQL counts an emoji as one character, where `min` would count two.
+    .test(
+      'min',
+      msg('form.tooShort', { min: 3 }),
+      (title) => title == null || [...title].length >= 3,
+    )
+    .required(),
   category: choice(CATEGORIES).required(),
   condition: choice(CONDITIONS).required(),
   priceIls: price.required(msg('market.priceNeeded')),

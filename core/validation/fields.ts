@@ -12,9 +12,10 @@ import { msg } from './messages';
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DATE = /^[12]\d{3}-\d\d-\d\d$/;
-const TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
+const TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
-const isBlank = (value: unknown): boolean => typeof value === 'string' && !stripMarks(value).trim();
+const isBlank = (value: unknown): boolean =>
+  typeof value === 'string' && /^[\s\u200c\u200d\u2060]*$/.test(stripMarks(value));
 
 /** A string as it was sent. yup on its own would turn numbers and booleans into strings. */
 export const exactText = (): StringSchema => string().transform((_, sent: unknown) => sent);

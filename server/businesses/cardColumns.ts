@@ -8,8 +8,7 @@ import { searchText, wordsOf } from '../db/textSearch';
 import { Problem, invalidField } from '../http/problem';
 import { claimPhoto } from '../media/queries';
 import { resolveAddress } from '../places/address';
-import { areasKeyed } from '../places/gazetteer';
-import { placeKey } from '../../core/places/names';
+import { searchNamesOf } from '../places/gazetteer';
 import type { StoredCard } from './queries';
 
 type Fields = InferType<typeof cardFields>;
@@ -38,7 +37,6 @@ export async function cardColumns(db: Db, card: Fields, before: StoredCard): Pro
   const pin = area && (pinOf(card) ?? kept ?? area);
   if (area && pin && kmBetween(pin, area) > PIN_WITHIN_KM)
     throw invalidField('address', 'businesses.pinTooFar');
-  const town = area && areasKeyed(placeKey(area.town))[0];
 
   return {
     name: card.name ?? null,
@@ -55,13 +53,7 @@ export async function cardColumns(db: Db, card: Fields, before: StoredCard): Pro
     cover_id: await claimPhoto(db, before.ownerId, card.coverUrl ?? null),
     theme: card.theme ?? DEFAULT_THEME,
     search_text: searchText(
-      wordsOf(
-        card.name,
-        card.address,
-        ...(area?.keys ?? []),
-        ...(town?.keys ?? []),
-        card.description,
-      ),
+      wordsOf(card.name, card.address, ...(area ? searchNamesOf(area) : []), card.description),
     ),
   };
 }

@@ -54,20 +54,17 @@ export function promotionRoutes(settings: Settings): Route[] {
       if (count >= MOST_PROMOTIONS)
         throw new Problem('too_many', { values: { most: MOST_PROMOTIONS } });
       const columns = { ...(await columnsOf(call, input)), business_id: card.id };
-      return own(
-        call,
-        (
-          await db.one<{ id: string }>(
-            sql`INSERT INTO promotions ${valuesOf(columns)} RETURNING id`,
-          )
-        ).id,
+      const { id } = await db.one<{ id: string }>(
+        sql`INSERT INTO promotions ${valuesOf(columns)} RETURNING id`,
       );
+      return own(call, id);
     }),
 
     route(getPromotion, (call) => own(call, call.params.id)),
 
     route(updatePromotion, async (call) => {
       const { id } = call.params;
+      await call.db.run(sql`SELECT FROM promotions WHERE id = ${id} FOR NO KEY UPDATE`);
       const promotion = checked(promotionFields, { ...(await own(call, id)), ...call.input });
       await call.db.run(
         sql`UPDATE promotions SET ${changesOf(await columnsOf(call, promotion))} WHERE id = ${id}`,

@@ -87,6 +87,7 @@ export function market(services: Services): Feature {
       route(endpoints.deleteListing, async (call) => {
         const { id } = await lockOwn(call, call.params.id);
         await queries.changeListing(call.db, id, { state: 'deleted' }, call.now);
+        await queries.setPhotos(call.db, id, call.user.id, []);
       }),
 
       route(endpoints.contactSeller, async (call) => {

@@ -6,11 +6,12 @@ import { photoUrl } from '../../core/media/urls';
 import { id, object, whole } from '../../core/validation';
 import { allOf, raw, sql, type Sql } from '../db/db';
 import { pastCursor, readCursor, toPage } from '../db/paging';
-import { containing, needlesOf } from '../db/textSearch';
+import { containing } from '../db/textSearch';
 import type { Viewing } from '../http/route';
 import { shownTo } from '../moderation/visibility';
 import type { MatchShare } from './matchShare';
 import { CARD_COLUMNS, ON_SALE, PAGE_SIZE } from './queries';
+import { stemsOf } from './searchText';
 
 type Search = InputOf<typeof listListings>;
 
@@ -63,7 +64,7 @@ async function foundBy(
   { order, after, commonFrom }: Ordering,
   matchShare: MatchShare,
 ): Promise<Sql> {
-  const needles = needlesOf(search.q);
+  const needles = stemsOf(search.q);
   const shelf = allOf([ON_SALE, search.category && sql`l.category = ${search.category}`]);
   const filters = allOf([
     search.condition && sql`l.condition = ${search.condition}`,

@@ -1,9 +1,10 @@
 import { feetAndInches } from '../../core/market/boardLength';
-import { searchText, wordsOf } from '../db/textSearch';
-import type { Area } from '../places/gazetteer';
+import { needlesOf, searchText, wordsOf } from '../db/textSearch';
+import { areasKeyed, searchNamesOf, type Area } from '../places/gazetteer';
 
-const FREE = wordsOf('חינם למסירה');
-const SYNONYMS = [wordsOf('חרבות פינים סנפירים fins'), FREE];
+const FREE = 'חינם למסירה';
+const FINS = wordsOf('חרבות פינים סנפירים fins');
+const SAYS_FINS = new RegExp(`^[ובלהמשכ]{0,2}(${FINS.join('|')})$`);
 
 interface Searchable {
   title: string;
@@ -22,13 +23,17 @@ export function searchTextOf(
     title,
     brand,
     lengthIn && feetAndInches(lengthIn),
-    priceIls === 0 && FREE[0],
-    city.names.he,
-    ...city.keys,
+    priceIls === 0 && FREE,
+    ...searchNamesOf(city),
     description,
   );
-  const synonyms = SYNONYMS.filter((group) =>
-    group.some((synonym) => words.some((word) => word.endsWith(synonym))),
-  );
-  return searchText([...words, ...synonyms.flat()]);
+  const withoutApostrophes = words.map((word) => word.replace(/(\p{L})ʼ/gu, '$1'));
+  const synonyms = words.some((word) => SAYS_FINS.test(word)) ? FINS : [];
+  return searchText([...words, ...withoutApostrophes, ...synonyms]);
 }
+
+/** A long Hebrew word loses its ending, so that חליפות finds חליפת גלישה. A place keeps its name. */
+export const stemsOf = (query: string | null | undefined): string[] =>
+  needlesOf(query).map((word) =>
+    areasKeyed(word).length > 0 ? word : word.replace(/(?<=[א-ת]{4})(ימ|ות|ה|ת)$/, ''),
+  );

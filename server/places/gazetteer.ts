@@ -84,3 +84,10 @@ export const areasKeyed = (key: string): Area[] =>
   byKey.get(key) ?? byKey.get(withoutPreposition(key)) ?? [];
 
 export const nearestArea = (point: Point): Area | undefined => nearest(AREAS, point, FARTHEST_KM);
+
+/** Every name that a search should find a place by: its own, and its town's. */
+export const searchNamesOf = (area: Area): string[] =>
+  [area, ...areasKeyed(placeKey(area.town)).slice(0, 1)].flatMap(({ names, keys }) => [
+    names.he,
+    ...keys,
+  ]);

@@ -22,6 +22,13 @@ describe('finding gear', () => {
       { title: 'גַּלְשָׁן יפה', lengthIn: 74, litres: 32.5, priceIls: 2000 },
       { title: 'Fish 6’2”', brand: 'Lost', city: 'תל אביב', condition: 'new' },
       { title: '100% carbon', description: 'סט חרבות a_b', category: 'accessories', priceIls: 300 },
+      {
+        title: 'חליפת גלישה',
+        brand: "O'Neill",
+        city: 'חוף בת גלים',
+        description: 'Muffins, ומשלוח חינם ברחוב',
+        category: 'wetsuits',
+      },
       { title: '1000 waves axb', lengthIn: 108, litres: 70, priceIls: 5000 },
     ]) {
       await postListing(seller, { ...changes, photos });
@@ -41,6 +48,8 @@ describe('finding gear', () => {
     [{ q: 'למסירה' }, ['שני גלשנים']],
     [{ q: 'tel aviv LOST' }, ['Fish 6’2”']],
     [{ q: 'ת"א' }, ['Fish 6’2”']],
+    [{ q: 'חליפות oneill haifa' }, ['חליפת גלישה']],
+    [{ q: 'רחובות' }, []],
     [{ q: 'fi' }, ['100% carbon', 'Fish 6’2”']],
     [{ q: 'גלשן', category: 'accessories' }, ['תיק לגלשן']],
     [{ condition: 'new' }, ['Fish 6’2”']],
