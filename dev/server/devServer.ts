@@ -3,8 +3,10 @@ import cors from 'cors';
 import { Router, json } from 'express';
 import type { Logger } from 'pino';
 import type { ForecastHour } from '../../core/forecast/types';
+import { sql } from '../../server/db/db';
 import { createPool } from '../../server/db/pool';
 import { FORECAST_REFRESHED, refreshForecast } from '../../server/forecast/refresh';
+import { DELIVERIES_QUEUED } from '../../server/inbox/deliveryJobs';
 import { NOTICES_STORED } from '../../server/inbox/notify';
 import type { MediaStore, Ports } from '../../server/ports';
 import { startServer, type RunningServer } from '../../server/server';
@@ -73,10 +75,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const refresh: DevServer['refresh'] = async ({ beachId, hours } = {}) => {
     const { services, features, jobs } = server;
     if (beachId && hours) samples.overrides.set(beachId, hours);
+    if (hours?.length)
+      await services.db.run(sql`DELETE FROM forecast_hours WHERE beach_id = ${beachId}`);
     await refreshForecast(services, services.forecastSource ?? samples, clock.now());
     await features[0].catchUp();
     const allJobs = features.flatMap((feature) => feature.jobs ?? []);
-    for (const topic of [FORECAST_REFRESHED, NOTICES_STORED]) {
+    for (const topic of [FORECAST_REFRESHED, NOTICES_STORED, DELIVERIES_QUEUED]) {
       for (const job of allJobs) if (job.wakeOn === topic) await jobs.run(job.name);
     }
   };

@@ -58,14 +58,20 @@ export const hourOf = (db: Db, beachId: string, time: Date): Promise<Readings | 
     sql`SELECT ${READINGS} FROM forecast_hours WHERE beach_id = ${beachId} AND time = ${time}`,
   );
 
-/** Makes these the only hours of their beaches. */
+/** A beach's old hours stay only beyond its last new wave height, so half a run cuts no week short. */
 export async function replaceHours(db: Db, hours: ForecastHour[]): Promise<void> {
-  const beachIds = [...new Set(hours.map(({ beachId }) => beachId))];
-  await db.run(sql`DELETE FROM forecast_hours WHERE beach_id = ANY (${beachIds})`);
+  const ends: Record<string, string> = {};
+  for (const { beachId, time, waveHeightM } of hours) {
+    if (waveHeightM !== null && time > (ends[beachId] ?? '')) ends[beachId] = time;
+  }
+  await db.run(sql`
+    DELETE FROM forecast_hours USING json_each_text(${ends}) given
+    WHERE beach_id = given.key::uuid AND time <= given.value::timestamptz`);
   await db.run(sql`
     INSERT INTO forecast_hours (beach_id, time, wave_height_m, wave_period_s, wave_dir_deg,
       wind_kph, wind_dir_deg, air_temp_c, water_temp_c, fetched_at)
     SELECT * FROM json_to_recordset(${JSON.stringify(hours)}) AS given (
       "beachId" uuid, time timestamptz, "waveHeightM" numeric, "wavePeriodS" int, "waveDirDeg" int,
-      "windKph" int, "windDirDeg" int, "airTempC" int, "waterTempC" int, "fetchedAt" timestamptz)`);
+      "windKph" int, "windDirDeg" int, "airTempC" int, "waterTempC" int, "fetchedAt" timestamptz)
+    ON CONFLICT DO NOTHING`);
 }

@@ -1,7 +1,8 @@
 /** The queue of pushes and emails that are still to be sent. */
 import { QUIET_MS } from '../../core/alerts/alert';
 import type { Locale } from '../../core/i18n';
-import { sql, type Db } from '../db/db';
+import { startOfHour } from '../../core/time';
+import { sql, type Db, type Sql } from '../db/db';
 import type { StoredNotice } from './kinds';
 import { ACTOR_NAME } from './queries';
 
@@ -12,6 +13,9 @@ export interface Delivery extends StoredNotice {
   deviceToken: string | null;
   email: string | null;
 }
+
+export const BY_PUSH = sql`device_token IS NOT NULL`;
+export const BY_EMAIL = sql`device_token IS NULL`;
 
 /** Queues the deliveries of some new notices, and resolves to how many notices that was. */
 export async function routeNotices(
@@ -33,18 +37,22 @@ export async function routeNotices(
   return count;
 }
 
-/** News this old is of no use, and its alert may be about to fire again. */
-export const dropStale = (db: Db, now: Date): Promise<number> =>
+/** Drops news that is half a day old, and alerts whose hour has passed or that are no longer on. */
+export const dropStale = (db: Db, channel: Sql, now: Date): Promise<number> =>
   db.run(sql`
     DELETE FROM deliveries d USING notices n
-    WHERE n.id = d.notice_id AND n.created_at <= ${new Date(now.getTime() - QUIET_MS)}`);
+    WHERE n.id = d.notice_id AND ${channel} AND (
+      n.created_at <= ${new Date(now.getTime() - QUIET_MS)} OR n.kind = 'alert' AND (
+        (n.facts ->> 'at')::bigint < ${startOfHour(now)}
+        OR (SELECT active FROM alerts WHERE id = (n.facts ->> 'alertId')::uuid) IS NOT TRUE))`);
 
-/** Takes some that have not been tried since that refresh, and marks them as tried. */
-export const takeDue = (db: Db, refreshNumber: number): Promise<Delivery[]> =>
+/** Takes some that were last tried before that time, or never, and marks them as tried. */
+export const takeDue = (db: Db, channel: Sql, triedBefore: Date, now: Date): Promise<Delivery[]> =>
   db.rows(sql`
     WITH due AS (
-      UPDATE deliveries SET tried_after = ${refreshNumber}
-      WHERE id = ANY (ARRAY(SELECT id FROM deliveries WHERE tried_after < ${refreshNumber} LIMIT 500))
+      UPDATE deliveries SET tried_at = ${now}
+      WHERE id = ANY (ARRAY(
+        SELECT id FROM deliveries WHERE ${channel} AND tried_at < ${triedBefore} AND tried_at < ${now} LIMIT 500))
       RETURNING *
     )
     SELECT d.id, n.kind, n.facts, ${ACTOR_NAME}, u.locale,

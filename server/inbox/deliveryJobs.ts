@@ -1,15 +1,28 @@
 /** Sends stored notices by push and email. One that fails is tried again after the next refresh. */
 import pLimit from 'p-limit';
-import { MINUTE } from '../../core/time';
+import { HOUR, MINUTE, toMs } from '../../core/time';
 import { markFired } from '../alerts/queries';
+import type { Sql } from '../db/db';
+import { publish } from '../db/events';
 import { lastRefresh } from '../forecast/queries';
 import type { Job } from '../jobs';
 import type { Services } from '../ports';
-import { dropStale, markSent, routeNotices, takeDue, type Delivery } from './deliveries';
+import {
+  BY_EMAIL,
+  BY_PUSH,
+  dropStale,
+  markSent,
+  routeNotices,
+  takeDue,
+  type Delivery,
+} from './deliveries';
 import { inWords } from './kinds';
 import { NOTICES_STORED } from './notify';
 
+export const DELIVERIES_QUEUED = 'deliveries-queued';
 const SEND_TIMEOUT_MS = 10_000;
+/** For when no refresh comes. */
+const RETRY_WITHIN_MS = 3 * HOUR;
 
 function inTime(sending: Promise<void>): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -21,8 +34,7 @@ function inTime(sending: Promise<void>): Promise<void> {
   });
 }
 
-export function deliverJob({ db, log, pushSender, mailer }: Services): Job {
-  // Apart, so that a slow mail server takes no turns from push.
+export function deliveryJobs({ db, log, pushSender, mailer }: Services): Job[] {
   const pushes = pLimit(50);
   const emails = pLimit(10);
 
@@ -46,29 +58,53 @@ export function deliverJob({ db, log, pushSender, mailer }: Services): Job {
     }
   }
 
-  return {
-    name: 'deliver-notices',
-    everyMs: MINUTE,
-    wakeOn: NOTICES_STORED,
-    async run(now, stopping) {
-      const refreshNumber = (await lastRefresh(db))?.number ?? 0;
-      while (!stopping.aborted) {
-        const routed = await routeNotices(db, { push: !!pushSender, email: !!mailer });
-        await dropStale(db, now);
-        const due = await takeDue(db, refreshNumber);
-        if (routed === 0 && due.length === 0) return;
+  /** Sends a channel's queue in batches. `refill` adds to it before each, and says how many it took. */
+  async function drain(
+    channel: Sql,
+    now: Date,
+    stopping: AbortSignal,
+    refill?: () => Promise<number>,
+  ): Promise<void> {
+    const refreshedAt = toMs((await lastRefresh(db))?.refreshedAt ?? 0);
+    const triedBefore = new Date(Math.max(refreshedAt, now.getTime() - RETRY_WITHIN_MS));
+    await dropStale(db, channel, now);
+    while (!stopping.aborted) {
+      const added = await refill?.();
+      const due = await takeDue(db, channel, triedBefore, now);
+      if (!added && due.length === 0) return;
 
-        const sent = (await Promise.all(due.map((delivery) => send(delivery, now)))).flat();
-        await markSent(
-          db,
-          sent.map(({ id }) => id),
-        );
-        // An alert's quiet hours count from its push, also one that got through late.
-        const pushedAlerts = sent.flatMap(({ deviceToken, facts }) =>
-          deviceToken && 'alertId' in facts ? facts.alertId : [],
-        );
-        await markFired(db, pushedAlerts, now);
-      }
+      const sent = (await Promise.all(due.map((delivery) => send(delivery, now)))).flat();
+      await markSent(
+        db,
+        sent.map(({ id }) => id),
+      );
+      // An alert's quiet hours count from its push, also one that got through late.
+      const pushedAlerts = sent.flatMap(({ deviceToken, facts }) =>
+        deviceToken && 'alertId' in facts ? facts.alertId : [],
+      );
+      await markFired(db, pushedAlerts, now);
+    }
+  }
+
+  async function queueNewNotices(): Promise<number> {
+    const count = await routeNotices(db, { push: !!pushSender, email: !!mailer });
+    if (count > 0) await publish(db, DELIVERIES_QUEUED);
+    return count;
+  }
+
+  // Two jobs, so that a slow mail server holds up no push.
+  return [
+    {
+      name: 'push-notices',
+      everyMs: MINUTE,
+      wakeOn: NOTICES_STORED,
+      run: (now, stopping) => drain(BY_PUSH, now, stopping, queueNewNotices),
     },
-  };
+    {
+      name: 'email-notices',
+      everyMs: MINUTE,
+      wakeOn: DELIVERIES_QUEUED,
+      run: (now, stopping) => drain(BY_EMAIL, now, stopping),
+    },
+  ];
 }

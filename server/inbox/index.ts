@@ -6,14 +6,14 @@ import { limiter } from '../http/limits';
 import { localeOf } from '../http/locale';
 import { route } from '../http/route';
 import type { Services } from '../ports';
-import { deliverJob } from './deliverJob';
+import { deliveryJobs } from './deliveryJobs';
 import { inWords } from './kinds';
 import { PAGE_SIZE, markReadUntil, noticesOf, takeDevice, unreadCount } from './queries';
 
 export function inbox(services: Services): Feature {
   const registrations = limiter(services.settings, { name: 'device', most: 200, perMs: DAY });
   return {
-    jobs: [deliverJob(services)],
+    jobs: deliveryJobs(services),
     routes: [
       route(listNotices, async ({ db, user, input, now, request }) => {
         const locale = localeOf(request, user.locale);

@@ -18,10 +18,12 @@ export async function notify<K extends keyof Facts>(
   now: Date,
 ): Promise<void> {
   if (notices.length === 0) return;
+  // The join passes over anyone whose account is being deleted just now.
   await db.run(sql`
     INSERT INTO notices (user_id, kind, facts, actor_id, created_at)
     SELECT "userId", kind, facts, "actorId", ${now}
     FROM jsonb_to_recordset(${JSON.stringify(notices)})
-      AS given ("userId" uuid, kind text, facts jsonb, "actorId" uuid)`);
+      AS given ("userId" uuid, kind text, facts jsonb, "actorId" uuid)
+    JOIN users recipient ON recipient.id = "userId" FOR KEY SHARE OF recipient`);
   await publish(db, NOTICES_STORED);
 }

@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
-import { ALERT, CLEAN_WAVES, hilton, itemsAt, noticeKinds, ok } from '../support/samples';
+import { expect, it, vi } from 'vitest';
+import { sql } from '../../server/db/db';
+import { ALERT, CLEAN_WAVES, hilton, itemsAt, noticeKinds, ok, postRide } from '../support/samples';
 import { eventually, openWorld } from './open';
 
 const THURSDAY_MORNING = '2027-01-07T06:00Z';
@@ -65,7 +66,7 @@ it('logs a failed push, tries it again at the next refresh, and leaves one inbox
 
   await world.refresh(wavesAt(FRIDAY_AT_SEVEN));
   pushSender.send = send;
-  await world.jobs.run('deliver-notices');
+  await world.jobs.run('push-notices');
   expect(pushedTo(world)).toEqual(['lucky']);
   expect(world.logs.join()).toContain('a notice could not be sent');
 
@@ -135,4 +136,43 @@ it('checks an edit against the rest of the alert', async () => {
     ...dana.alert,
     minWaveM: 1.2,
   });
+});
+
+it('pushes while the mail server hangs, and retries email with no refresh', async () => {
+  const world = await openWorld();
+  const [driver, first, second] = [
+    await watcher(world, 'driver', { active: false }),
+    await world.person(),
+    await world.person(),
+  ];
+  await ok(driver.patch('/me', { notifyByEmail: true }));
+  const { id } = await postRide(world, driver);
+  const refusals = [];
+  const send = vi.spyOn(world.services.mailer, 'send');
+  send.mockImplementationOnce(() => new Promise((_, reject) => refusals.push(reject)));
+  world.jobs.start();
+
+  await ok(first.post(`/rides/${id}/join`));
+  await eventually(() => expect(refusals).toHaveLength(1));
+  await ok(second.post(`/rides/${id}/join`));
+  await eventually(() => expect(pushedTo(world)).toHaveLength(2));
+  const stopped = world.jobs.stop();
+  refusals[0](new Error('down'));
+  await stopped;
+
+  await world.db.run(sql`DELETE FROM forecast_refresh`);
+  world.clock.advance(181);
+  await (await world.addServer()).jobs.run('email-notices');
+  expect(world.outbox.mail).toHaveLength(2);
+});
+
+it('does not retry the push of an alert that has been deleted since', async () => {
+  const world = await openWorld({ now: THURSDAY_MORNING });
+  const dana = await watcher(world, 'a');
+  const send = vi.spyOn(world.services.pushSender, 'send').mockRejectedValueOnce(new Error('down'));
+  await world.refresh(wavesAt(FRIDAY_AT_SEVEN));
+  await ok(dana.delete(`/alerts/${dana.alert.id}`));
+  world.clock.advance(180);
+  await world.refresh();
+  expect(send).toHaveBeenCalledOnce();
 });

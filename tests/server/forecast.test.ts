@@ -84,6 +84,17 @@ describe('the refresh', () => {
     expect((await beachFrom(world.guest, 'gordon')).fetchedAt > before.fetchedAt).toBe(true);
   });
 
+  it('keeps the rest of the week when the source has only its start', async () => {
+    const world = await openWorld();
+    await world.refresh();
+    const before = await beachFrom(world.guest);
+    const fresh = { time: inHours(world, 1), waveHeightM: 9, fetchedAt: world.clock.now() };
+    world.services.forecastSource.fetch = async () => [fresh];
+    await world.refresh();
+    const { hours } = await beachFrom(world.guest);
+    expect([hours[0].waveHeightM, hours.slice(-100)]).toEqual([9, before.hours.slice(-100)]);
+  });
+
   it('runs on one server of two, again after three hours, and reaches both', async () => {
     const world = await openWorld();
     const second = await world.addServer();

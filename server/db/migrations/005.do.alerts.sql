@@ -48,9 +48,8 @@ CREATE TABLE deliveries (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   notice_id uuid NOT NULL REFERENCES notices ON DELETE CASCADE,
   device_token text REFERENCES device_tokens ON DELETE CASCADE,
-  -- The number of the refresh after which it was last tried; -1 if it never was.
-  tried_after integer NOT NULL DEFAULT -1
+  tried_at timestamptz(3) NOT NULL DEFAULT '-infinity'
 );
-CREATE INDEX ON deliveries (tried_after);
+CREATE INDEX ON deliveries (tried_at);
 CREATE INDEX ON deliveries (notice_id);
 CREATE INDEX ON deliveries (device_token);
