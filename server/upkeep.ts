@@ -11,6 +11,7 @@ import { Problem } from './http/problem';
 import { route } from './http/route';
 import { forgetOldNotices } from './inbox/queries';
 import type { Services } from './ports';
+import { forgetOldCooldowns } from './reports/queries';
 
 const getHealth = endpoint({
   method: 'GET',
@@ -38,6 +39,7 @@ export function upkeep({ db }: Services): Feature {
           await forgetOldNotices(db, now);
           await forgetOldAnswers(db, now);
           await forgetOldCounts(db, now);
+          await forgetOldCooldowns(db, now);
         },
       },
     ],

@@ -1,7 +1,8 @@
 import { sql, type Db } from '../db/db';
 import type { Services } from '../ports';
 import { announceReportsBy } from '../reports/announce';
-import { partWays, tellJoinersOf } from '../rides/notices';
+import { tellJoinersOf } from '../rides/notices';
+import { partWays } from '../rides/partWays';
 import { codesOf } from './codes';
 
 /**
@@ -14,7 +15,8 @@ export async function deleteAccount(
   userId: string,
   now: Date,
 ): Promise<void> {
-  // Nothing new can be written in their name from here on.
+  // Nothing new can be written in their name from here on. Rides first, as a join locks them.
+  await db.run(sql`SELECT FROM rides WHERE owner_id = ${userId} FOR UPDATE`);
   await db.run(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
   await tellJoinersOf(
     db,
@@ -23,7 +25,9 @@ export async function deleteAccount(
     now,
   );
   await partWays(db, userId, sql`j.user_id = ${userId}`, now);
-  await db.run(sql`UPDATE reports SET comment = NULL, photo_id = NULL WHERE author_id = ${userId}`);
+  await db.run(sql`
+    UPDATE reports SET comment = NULL, photo_id = NULL, hidden_at = coalesce(hidden_at, u.suspended_at)
+    FROM users u WHERE u.id = author_id AND u.id = ${userId}`);
   await announceReportsBy(db, userId, now);
   await db.run(sql`UPDATE flags SET reason = 'other' WHERE reporter_id = ${userId}`);
 

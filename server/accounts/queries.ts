@@ -74,9 +74,9 @@ export async function createUser(db: Db, user: NewUser, now: Date): Promise<stri
 export const updateUser = (db: Db, id: string, columns: Columns): Promise<number> =>
   db.run(sql`UPDATE users SET ${changesOf(columns)} WHERE id = ${id}`);
 
-/** Makes one person's requests take turns until the commit, so that what is counted stays counted. */
-export const lockUser = (db: Db, id: string): Promise<number> =>
-  db.run(sql`SELECT FROM users WHERE id = ${id} FOR NO KEY UPDATE`);
+/** Makes the requests about a person take turns until the commit, so that what is counted stays counted. */
+export const lockUsers = (db: Db, ...ids: string[]): Promise<number> =>
+  db.run(sql`SELECT FROM users WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`);
 
 /**
  * Anyone can register someone else's email or number. When a code first proves it from outside the

@@ -5,7 +5,7 @@ import type { Locale } from '../../core/i18n';
 import { DAY } from '../../core/time';
 import { sql, type Db } from '../db/db';
 import { Problem } from '../http/problem';
-import { lockUser } from './queries';
+import { lockUsers } from './queries';
 
 const LIFE_MS = 90 * DAY;
 
@@ -64,7 +64,7 @@ export const closeOtherSessions = (db: Db, { id, tokenHash }: Caller): Promise<n
 
 /** For changes to the ways into an account: refuses a login that was ended while the request ran. */
 export async function lockLogin(db: Db, { id, tokenHash }: Caller): Promise<void> {
-  await lockUser(db, id);
+  await lockUsers(db, id);
   const open = await db.run(sql`SELECT FROM sessions WHERE token_hash = ${tokenHash}`);
   if (!open) throw new Problem('sign_in_needed');
 }

@@ -7,7 +7,7 @@ import {
   listAlerts,
   updateAlert,
 } from '../../core/alerts/endpoints';
-import { lockUser } from '../accounts/queries';
+import { lockUsers } from '../accounts/queries';
 import type { Db } from '../db/db';
 import { wholeList } from '../db/paging';
 import type { Feature } from '../feature';
@@ -31,7 +31,7 @@ export const alerts = (services: Services): Feature => ({
     route(listAlerts, async ({ db, user }) => wholeList(await alertsOf(db, user.id))),
 
     route(createAlert, async ({ db, user, input, now }) => {
-      await lockUser(db, user.id);
+      await lockUsers(db, user.id);
       if ((await alertsOf(db, user.id)).length >= MOST_ALERTS)
         throw new Problem('too_many', { values: { most: MOST_ALERTS } });
       return insertAlert(db, user.id, input, now);

@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaStore } from '../ports';
 
@@ -9,8 +9,8 @@ export function diskStore(folder: string): MediaStore {
     async put(name, bytes) {
       const path = pathOf(name);
       await mkdir(dirname(path), { recursive: true });
-      await writeFile(`${path}.part`, bytes, { flush: true });
-      await rename(`${path}.part`, path);
+      // Nobody is given its name until this resolves, so half a file is never read.
+      await writeFile(path, bytes, { flush: true });
     },
     async open(name) {
       const file = await open(pathOf(name)).catch((error: NodeJS.ErrnoException) => {

@@ -44,8 +44,9 @@ export function flagRoutes(settings: Settings): Route[] {
       await db.run(sql`
         INSERT INTO flags (target_type, target_id, reporter_id, reason, created_at)
         VALUES (${about.targetType}, ${about.targetId}, ${user.id}, ${reason}, ${now})`);
+      // A deleted account's flag does not count: its owner can register again.
       const open = await db.run(
-        sql`SELECT FROM flags WHERE target_id = ${about.targetId} AND state = 'open'`,
+        sql`SELECT FROM flags WHERE target_id = ${about.targetId} AND state = 'open' AND reporter_id IS NOT NULL`,
       );
       if (open >= FLAGS_THAT_HIDE) {
         await setHidden(db, target, true, now);

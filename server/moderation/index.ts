@@ -1,8 +1,9 @@
 import type { Feature } from '../feature';
 import type { Services } from '../ports';
+import { blockRoutes } from './blockRoutes';
 import { flagRoutes } from './flagRoutes';
-import { peopleRoutes } from './peopleRoutes';
+import { suspensionRoutes } from './suspensionRoutes';
 
 export const moderation = ({ settings }: Services): Feature => ({
-  routes: [...flagRoutes(settings), ...peopleRoutes(settings)],
+  routes: [...flagRoutes(settings), ...suspensionRoutes(settings), ...blockRoutes(settings)],
 });

@@ -1,24 +1,15 @@
-/** Keeping people away: a moderator's suspension, and anyone's own block. */
-import {
-  block,
-  liftSuspension,
-  listBlocked,
-  listSuspended,
-  suspend,
-  unblock,
-} from '../../core/moderation/endpoints';
-import { DAY } from '../../core/time';
+import { liftSuspension, listSuspended, suspend } from '../../core/moderation/endpoints';
 import { toPerson, type PersonRow } from '../accounts/people';
 import { updateUser } from '../accounts/queries';
 import { sql } from '../db/db';
-import { pastCursor, toPage, wholeList } from '../db/paging';
-import { limiter } from '../http/limits';
+import { pastCursor, toPage } from '../db/paging';
 import { Problem, found } from '../http/problem';
 import { route, type Route, type SignedIn } from '../http/route';
 import { notify } from '../inbox/notify';
 import type { Settings } from '../ports';
 import { announceReportsBy } from '../reports/announce';
-import { partWays, tellJoinersOf } from '../rides/notices';
+import { tellJoinersOf } from '../rides/notices';
+import { partWays } from '../rides/partWays';
 import { record } from './hiding';
 
 const PAGE_SIZE = 50;
@@ -62,8 +53,7 @@ async function setSuspended(
   );
 }
 
-export function peopleRoutes(settings: Settings): Route[] {
-  const blockings = limiter(settings, { name: 'block', most: 100, perMs: DAY });
+export function suspensionRoutes(settings: Settings): Route[] {
   return [
     route(suspend, (call) => setSuspended(call, call.params.userId, true)),
     route(liftSuspension, (call) => setSuspended(call, call.params.userId, false)),
@@ -79,34 +69,6 @@ export function peopleRoutes(settings: Settings): Route[] {
         ({ at, id }) => ({ at, id }),
         (row) => toPerson(settings.publicUrl, row),
       );
-    }),
-
-    route(block, async ({ db, user, params: { userId }, now }) => {
-      if (userId === user.id) throw new Problem('own_content');
-      await blockings.spend(db, user.id, now);
-      await db.run(
-        sql`INSERT INTO blocks VALUES (${user.id}, ${userId}, ${now}) ON CONFLICT DO NOTHING`,
-      );
-      const pair = [user.id, userId];
-      await partWays(
-        db,
-        user.id,
-        sql`j.user_id = ANY (${pair}) AND r.owner_id = ANY (${pair})`,
-        now,
-      );
-    }),
-
-    route(unblock, async ({ db, user, params }) => {
-      await db.run(
-        sql`DELETE FROM blocks WHERE blocker_id = ${user.id} AND blocked_id = ${params.userId}`,
-      );
-    }),
-
-    route(listBlocked, async ({ db, user }) => {
-      const rows = await db.rows<PersonRow>(sql`
-        SELECT u.id, u.display_name, u.avatar_id FROM blocks b JOIN users u ON u.id = b.blocked_id
-        WHERE b.blocker_id = ${user.id} ORDER BY b.created_at DESC`);
-      return wholeList(rows.map((row) => toPerson(settings.publicUrl, row)));
     }),
   ];
 }

@@ -8,6 +8,7 @@ import { announceReport } from '../reports/announce';
 import { reportsById, toReport } from '../reports/queries';
 import { tellJoinersOf } from '../rides/notices';
 import { ridesById, toRide } from '../rides/queries';
+import { shownTo } from './visibility';
 
 interface Kind<Item> {
   table: Sql;
@@ -28,7 +29,12 @@ export const KINDS: { [T in TargetType]: Kind<Items[T]> } = {
     load: async (db, ids, publicUrl, now) =>
       (await ridesById(db, ids)).map((row) => toRide(publicUrl, row, now)),
     announce: (db, id, hidden, now) =>
-      tellJoinersOf(db, sql`r.id = ${id}`, hidden ? 'ride_withdrawn' : 'ride_restored', now),
+      tellJoinersOf(
+        db,
+        sql`r.id = ${id} AND ${shownTo(undefined, sql`r.owner_id`)}`,
+        hidden ? 'ride_withdrawn' : 'ride_restored',
+        now,
+      ),
   },
   report: {
     table: sql`reports`,

@@ -105,3 +105,6 @@ export async function insertReport(db: Db, report: NewReport, now: Date): Promis
 
 export const removeReport = (db: Db, id: string): Promise<number> =>
   db.run(sql`DELETE FROM reports WHERE id = ${id}`);
+
+export const forgetOldCooldowns = (db: Db, now: Date): Promise<number> =>
+  db.run(sql`DELETE FROM report_cooldowns WHERE ends_at <= ${now}`);

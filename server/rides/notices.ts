@@ -28,19 +28,6 @@ export async function tellJoinersOf(
   );
 }
 
-/** Frees seats on `actorId`'s say: drivers hear that a joiner left, and joiners that they were removed. */
-export async function partWays(db: Db, actorId: string, joins: Sql, now: Date): Promise<void> {
-  const freed = await db.rows<RideFacts & { userId: string; ownerId: string }>(sql`
-    DELETE FROM ride_joins j USING rides r WHERE r.id = j.ride_id AND ${joins} AND ${stillOn(now)}
-    RETURNING j.user_id, r.owner_id, j.ride_id, r.beach_id, r.depart_at`);
-  const notices = freed.map(({ userId, ownerId, ...facts }): NewNotice<RideNoticeKind> =>
-    userId === actorId
-      ? { userId: ownerId, kind: 'ride_left', facts, actorId }
-      : { userId, kind: 'ride_removed', facts },
-  );
-  await notify(db, notices, now);
-}
-
 /** Tells the owners of the requests that an offer fits, once each. */
 export async function tipOff(call: Viewing, offer: RideRow): Promise<void> {
   if (offer.type !== 'offer' || offer.freeSeats === 0 || offer.hidden) return;

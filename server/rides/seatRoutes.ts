@@ -10,6 +10,7 @@ import {
 import { hasLeft, isOn } from '../../core/rides/ride';
 import { DAY } from '../../core/time';
 import { giveNumber } from '../accounts/contact';
+import { lockUsers } from '../accounts/queries';
 import { sql } from '../db/db';
 import { limiter } from '../http/limits';
 import { Problem, found } from '../http/problem';
@@ -17,7 +18,8 @@ import { route, type Route, type SignedIn } from '../http/route';
 import { notify } from '../inbox/notify';
 import { requireInReach } from '../moderation/visibility';
 import type { Settings } from '../ports';
-import { factsOf, partWays } from './notices';
+import { factsOf } from './notices';
+import { partWays } from './partWays';
 import { findRide, joinersOf, lockOwnRide, lockRide, toRide } from './queries';
 
 export function seatRoutes(settings: Settings): Route[] {
@@ -35,11 +37,14 @@ export function seatRoutes(settings: Settings): Route[] {
   return [
     route(joinRide, async (call) => {
       const { db, user, now } = call;
+      // A block or a suspension that frees this person's seats comes wholly before or after.
+      await lockUsers(db, user.id);
       const row = await lockRide(call, call.params.id);
       const ride = toRide(settings.publicUrl, row, now);
       if (row.hidden) throw new Problem('not_found');
       if (ride.ownerId === user.id) throw new Problem('own_ride');
       await requireInReach(db, user.id, ride.ownerId);
+      await requireInReach(db, ride.ownerId, user.id);
       if (ride.type !== 'offer') throw new Problem('not_an_offer');
       if (!isOn(ride) || hasLeft(ride, now)) throw new Problem('ride_closed');
       if (ride.joined) return ride;
@@ -91,8 +96,9 @@ export function seatRoutes(settings: Settings): Route[] {
     }),
 
     route(contactJoiner, async (call) => {
-      const { id } = await lockOwnRide(call, call.params.id);
-      const joiner = (await joinersOf(call.db, id)).find(
+      const ride = toRide(settings.publicUrl, await lockOwnRide(call, call.params.id), call.now);
+      if (!isOn(ride)) throw new Problem('ride_closed');
+      const joiner = (await joinersOf(call.db, ride.id)).find(
         (person) => person.id === call.params.userId,
       );
       return numberOf(call, found(joiner).id);

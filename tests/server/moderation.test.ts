@@ -165,3 +165,14 @@ describe('a block', () => {
     expect(await statuses(tries)).toEqual([403, 403, 403, 403]);
   });
 });
+
+it('hides nothing for one person who flags, deletes their account and comes back', async () => {
+  const world = await openWorld();
+  const { id } = await postRide(world, await world.person());
+  for (let round = 0; round < 3; round++) {
+    const again = await world.person({ email: 'same@example.com' });
+    await ok(again.post('/flags', { targetType: 'ride', targetId: id, reason: 'spam' }));
+    await ok(again.delete('/me'));
+  }
+  expect(await idsAt(world.guest, '/rides')).toEqual([id]);
+});
