@@ -34,11 +34,14 @@ export const ltr = (text: string): string => `\u2066${text}\u2069`;
 /** Keeps someone's own words, in either script, from reordering the sentence around them. */
 export const isolate = (text: string): string => `\u2068${text}\u2069`;
 
-/** The direction of a text's first letter, if it has one. */
+/**
+ * A text with any Hebrew or Arabic of its own runs right to left, also when it opens with a brand's
+ * name. One with no letters has no direction.
+ */
 export function directionOfText(text: string): 'rtl' | 'ltr' | undefined {
-  const letter = /[a-z\u0400-\u04ff\u05d0-\u06ff]/i.exec(text)?.[0];
-  if (!letter) return undefined;
-  return letter >= '\u05d0' ? 'rtl' : 'ltr';
+  const own = text.replace(/\u2068.*?\u2069/g, '');
+  if (/[\u05d0-\u06ff]/.test(own)) return 'rtl';
+  return /[a-z\u0400-\u04ff]/i.test(own) ? 'ltr' : undefined;
 }
 
 /** Isolates the board sizes and ranges in someone's text, or Hebrew would draw 6'2 as 2'6. */

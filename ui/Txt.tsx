@@ -35,6 +35,9 @@ export function Txt({
   const { fontSize, lineHeight, weight: usualWeight } = sizes[size];
   const face = written || (rtl && !figures) ? faces.rubik : faces.figtree;
   const own = written && typeof children === 'string' ? children : undefined;
+  const direction = directionOfText(own ?? '');
+  // Android ignores `writingDirection` and goes by the first letter, so it is given an unseen one.
+  const lead = direction === 'rtl' && /^[^א-ת]*[a-z]/i.test(own ?? '') ? '\u200f' : '';
   // On a phone "left" means the start of the line. In a browser it means left.
   const start = rtl && Platform.OS === 'web' ? 'right' : 'left';
   const look: TextStyle = {
@@ -43,7 +46,7 @@ export function Txt({
     fontFamily: face[weight ?? usualWeight],
     color: colors[tone ?? (usualWeight === 'regular' ? 'body' : 'heading')],
     textAlign: centred ? 'center' : start,
-    writingDirection: directionOfText(own ?? '') ?? (rtl ? 'rtl' : 'ltr'),
+    writingDirection: direction ?? (rtl ? 'rtl' : 'ltr'),
   };
   return (
     <Text
@@ -51,7 +54,7 @@ export function Txt({
       {...rest}
       style={[styles.text, grow && styles.grow, figures && styles.figures, look, style]}
     >
-      {own ? keepFiguresInOrder(own) : children}
+      {own ? lead + keepFiguresInOrder(own) : children}
     </Text>
   );
 }

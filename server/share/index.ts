@@ -2,7 +2,7 @@
 import type { Translate } from '../../core/i18n';
 import { thumbnailOf } from '../../core/media/urls';
 import { APP_SCHEME, shareUrl, type Shareable } from '../../core/screens';
-import { keepFiguresInOrder } from '../../core/text';
+import { directionOfText, keepFiguresInOrder } from '../../core/text';
 import { UUID } from '../../core/validation';
 import type { Feature } from '../feature';
 import { findBeach } from '../forecast/beaches';
@@ -37,9 +37,9 @@ const pageOf = (
   `,
   body: html`
     <img src="${imageUrl}" alt="" />
-    <h1><bdi>${keepFiguresInOrder(title)}</bdi></h1>
+    <h1><bdi dir="${directionOfText(title)}">${keepFiguresInOrder(title)}</bdi></h1>
     <p class="lead">${summary}</p>
-    ${text && html`<p dir="auto">${keepFiguresInOrder(text)}</p>`}
+    ${text && html`<p dir="${directionOfText(text)}">${keepFiguresInOrder(text)}</p>`}
     <table>
       ${rows.map(
         ([name, ...cells]) =>

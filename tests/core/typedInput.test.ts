@@ -8,7 +8,7 @@ import { formatNumber } from '../../core/format';
 import { feetAndInches } from '../../core/market/boardLength';
 import { listingFields } from '../../core/market/endpoints';
 import { displayPhone, toE164 } from '../../core/phone';
-import { fold, keepFiguresInOrder, ltr, stripMarks } from '../../core/text';
+import { directionOfText, fold, keepFiguresInOrder, ltr, stripMarks } from '../../core/text';
 import { parse } from '../../core/validation';
 import { chatLinks } from '../../core/whatsapp';
 
@@ -195,4 +195,12 @@ describe('any schema', () => {
       ),
     );
   });
+});
+
+it.each([
+  ['Lost Driver 6\'2" כמו חדש!', 'rtl'],
+  ['Joined your ride: \u2068דנה\u2069', 'ltr'],
+  ['1,200 ₪', undefined],
+])('lays %s out as %s', (text, direction) => {
+  expect(directionOfText(text)).toBe(direction);
 });
