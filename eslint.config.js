@@ -46,7 +46,7 @@ const layerRules = Object.entries(layers).map(([layer, allowed]) => {
 });
 
 export default [
-  { ignores: ['dist/', '**/.cache/', '**/.expo/', 'ios/', 'android/'] },
+  { ignores: ['**/dist/', '**/.cache/', '**/.expo/', 'ios/', 'android/'] },
   ...expo,
   ...layerRules,
   {

@@ -22,6 +22,7 @@ export function PhoneMap({
   onPress,
 }: MapProps): ReactNode {
   const colors = useColors();
+  const look = useLook();
   const map = useRef<NativeMap>(null);
   const movable = onMove !== undefined;
   useEffect(() => {
@@ -30,11 +31,13 @@ export function PhoneMap({
 
   return (
     <NativeMap
+      // Android reads the look only when the map is made, and not at all if `liteMode` is given.
+      key={look}
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(view)}
-      userInterfaceStyle={useLook()}
-      liteMode={!movable}
+      userInterfaceStyle={look}
+      liteMode={movable ? undefined : true}
       scrollEnabled={movable}
       zoomEnabled={movable}
       rotateEnabled={false}

@@ -19,7 +19,7 @@ const FIX_TIMEOUT_MS = 5000;
 const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
 
 export type Whereabouts =
-  | { status: 'found'; point: Point }
+  | { status: 'found'; point: Point; accuracyM: number }
   | { status: 'unasked' | 'locating' | 'denied' | 'noFix'; point?: undefined };
 
 /** `locate` asks for permission if need be, and takes a new fix. */
@@ -37,7 +37,11 @@ async function findWhereabouts(ask: boolean): Promise<Whereabouts> {
         .then(resolve, reject)
         .finally(() => clearTimeout(timer));
     });
-    return { status: 'found', point: { lat: coords.latitude, lng: coords.longitude } };
+    return {
+      status: 'found',
+      point: { lat: coords.latitude, lng: coords.longitude },
+      accuracyM: coords.accuracy ?? 0,
+    };
   } catch {
     return { status: 'noFix' };
   }
@@ -51,7 +55,10 @@ export function LocationProvider({ children }: { children: ReactNode }): ReactNo
   const [whereabouts, setWhereabouts] = useState<Whereabouts>({ status: 'locating' });
 
   useEffect(() => {
-    const look = (): void => void findWhereabouts(false).then(setWhereabouts);
+    const look = (): void =>
+      void findWhereabouts(false).then((found) =>
+        setWhereabouts((last) => (found.status === 'noFix' && last.point ? last : found)),
+      );
     look();
     return onForeground(look);
   }, []);

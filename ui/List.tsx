@@ -20,7 +20,7 @@ import { Column } from './Flow';
 import { Pending, Spinner, StaleNote } from './Pending';
 import { useContentPadding } from './Screen';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'numColumns' | 'getItemType'> {
+interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
   reading: PagedReading<Item>;
   row(item: Item, index: number): ReactElement;
   empty: BlankProps;

@@ -1,6 +1,6 @@
 /** The app's one modal, as a sheet from the bottom or over the whole screen. */
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -41,7 +41,7 @@ export function Sheet({
   const ms = useReducedMotion() ? 1 : 220;
   const header = (
     <Row style={styles.header}>
-      <Txt role="heading" size="heading" grow>
+      <Txt role="heading" size="heading" grow written={size === 'full'}>
         {title}
       </Txt>
       <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
@@ -62,41 +62,44 @@ export function Sheet({
       backdropTransitionInTiming={ms}
       backdropTransitionOutTiming={ms}
       backdropOpacity={size === 'full' ? 1 : 0.55}
-      avoidKeyboard
       style={styles.modal}
     >
-      <Direction
-        style={[
-          styles.sheet,
-          styles[size],
-          { marginTop: insets.top + gap.gutter, paddingBottom: insets.bottom },
-        ]}
-      >
-        {size === 'full' ? (
-          <LookContext value="dark">
-            {header}
-            <GestureHandlerRootView>{children}</GestureHandlerRootView>
-          </LookContext>
-        ) : (
-          <>
-            {header}
-            {top && <View style={styles.top}>{top}</View>}
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          </>
-        )}
-      </Direction>
+      {/* The modal's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        <Direction
+          style={[
+            styles.sheet,
+            styles[size],
+            { marginTop: insets.top + gap.gutter, paddingBottom: insets.bottom },
+          ]}
+        >
+          {size === 'full' ? (
+            <LookContext value="dark">
+              {header}
+              <GestureHandlerRootView>{children}</GestureHandlerRootView>
+            </LookContext>
+          ) : (
+            <>
+              {header}
+              {top && <View style={styles.top}>{top}</View>}
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            </>
+          )}
+        </Direction>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themed((colors) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  aboveKeyboard: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   backdrop: { flex: 1, backgroundColor: SCRIM },
   sheet: {
     width: '100%',

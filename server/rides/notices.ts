@@ -2,7 +2,7 @@
 import { sql, type Db, type Sql } from '../db/db';
 import type { Viewing } from '../http/route';
 import type { RideFacts, RideNoticeKind } from '../inbox/kinds';
-import { notify, type NewNotice } from '../inbox/notify';
+import { notify } from '../inbox/notify';
 import { counterpartsOf, stillOn, type RideRow } from './queries';
 
 export const factsOf = ({ id, beachId, departAt }: RideRow): RideFacts => ({

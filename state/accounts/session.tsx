@@ -13,6 +13,8 @@ const STORAGE_KEY = 'login.v1';
 export interface Session {
   /** Always the latest, also in a callback that was made before signing in. */
   current(): Login | null;
+  /** Who is signed in, or was until their login ended. */
+  lastPersonId(): string | undefined;
   subscribe(onChange: () => void): () => void;
   /** When the person changes, whatever was cached for the last one goes. */
   set(login: Login | null): Promise<void>;
@@ -33,9 +35,11 @@ export const loadLogin = ({ secrets }: Device): Promise<Login | null> =>
 function createSession(initial: Login | null, { secrets }: Device, cache: QueryClient): Session {
   const listeners = new Set<() => void>();
   let login = initial;
+  let lastPersonId = initial?.user.id;
   let waiting: ((signedIn: boolean) => void)[] = [];
   const session: Session = {
     current: () => login,
+    lastPersonId: () => lastPersonId,
     subscribe(onChange) {
       listeners.add(onChange);
       return () => listeners.delete(onChange);
@@ -43,6 +47,7 @@ function createSession(initial: Login | null, { secrets }: Device, cache: QueryC
     async set(next) {
       const samePerson = next?.user.id === login?.user.id;
       login = next;
+      lastPersonId = next?.user.id ?? lastPersonId;
       listeners.forEach((listener) => listener());
       if (!samePerson)
         void cache.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== getForecast.path });

@@ -3,10 +3,14 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type Query,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
 import type { ArgsOf, Endpoint, OutputOf, Page } from '../../core/api/endpoint';
 import { SAVED_FOR_MS } from '../cache';
 import { hasCode, useCall } from './send';
@@ -28,6 +32,8 @@ interface ReadOptions {
   saved?: boolean;
   /** Shows the last answer while the one for new arguments loads. */
   keepLast?: boolean;
+  /** Gives no data while a newer answer is on its way. An editor must not start from an old copy. */
+  fresh?: boolean;
   staleTime?: number;
   gcTime?: number;
   refetchInterval?: number;
@@ -57,7 +63,7 @@ export function useRead<E extends Endpoint>(
     queryFn: (): Promise<unknown> => call(endpoint, args),
     ...toQueryOptions(options),
   });
-  const data = isMisleading(query) ? undefined : query.data;
+  const data = isMisleading(query) || (options.fresh && query.isFetching) ? undefined : query.data;
   return {
     data: data as OutputOf<E> | undefined,
     refetch: query.refetch,
@@ -70,13 +76,29 @@ export function useRead<E extends Endpoint>(
 
 type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : never;
 
-/** Reads a list, a page at a time. */
+/** Someone who has scrolled far would lose their place to a reload. */
+const nearItsTop = ({ state }: Query): boolean =>
+  ((state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 0) <= 2;
+
+/** Reads a list, a page at a time, and again when its screen comes back to the front. */
 export function useReadList<E extends Endpoint>(
   endpoint: E,
   args: ArgsOf<E>,
   options: ReadOptions = {},
 ): PagedReading<ItemOf<E>> {
   const call = useCall();
+  const cache = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const old = {
+        queryKey: keyOf(endpoint),
+        type: 'active',
+        stale: true,
+        fetchStatus: 'idle',
+      } as const;
+      void cache.refetchQueries({ ...old, predicate: nearItsTop });
+    }, [cache, endpoint]),
+  );
   const query = useInfiniteQuery({
     queryKey: keyOf(endpoint, args),
     queryFn: ({ pageParam: cursor }) =>

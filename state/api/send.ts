@@ -51,13 +51,17 @@ export function useSendSignedIn(): <T>(
 ) => Promise<T> {
   const send = useSend();
   const session = useSession();
+  const t = useT();
   return useCallback(
     (attempt) =>
       send(attempt, true).catch(async (error: unknown) => {
         if (!hasCode(error, 'sign_in_needed')) throw error;
+        const author = session.lastPersonId();
         if (!(await session.ensure())) throw new ApiError('dropped', error.message);
+        if (author && author !== session.lastPersonId())
+          throw new ApiError('dropped', t('accounts.anotherAccount'));
         return send(attempt, true);
       }),
-    [send, session],
+    [send, session, t],
   );
 }

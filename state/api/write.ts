@@ -30,7 +30,7 @@ export function useWrite<E extends Endpoint>(endpoint: E, shownBy: Endpoint[] = 
       return answer;
     } finally {
       for (const queryKey of shownBy.map((shown) => keyOf(shown))) {
-        // What is not on screen is dropped, so that no editor can open on its old copy.
+        // What is not on screen is dropped, so that no screen opens on its old copy.
         if (!unanswered.current) cache.removeQueries({ queryKey, type: 'inactive' });
         void cache.invalidateQueries({ queryKey });
       }

@@ -59,6 +59,35 @@ test('an expired login signs in again and keeps what was typed', async ({ open, 
   await expect(phone.page.locator('img[src*="/media/"]')).toBeVisible();
 });
 
+test('what one person typed is not saved to another who signs in instead', async ({
+  open,
+  world,
+}) => {
+  const omer = await withPassword(world, { displayName: 'Omer' });
+  const phone = await open('/profile/edit', { as: await world.person() });
+  await phone.type({ Name: 'Dana Levi' });
+  await world.db.run(sql`DELETE FROM sessions WHERE user_id <> ${omer.id}`);
+  await phone.tap('Save');
+  await phone.signIn(omer);
+  await expect(phone.field('Name')).toHaveValue('Omer');
+  await phone.tapEach('Back', 'Profile');
+  await phone.see('Omer');
+  expect((await ok(omer.get('/me'))).displayName).toBe('Omer');
+});
+
+test('a code can be sent again, and Back leads to the address that it went to', async ({
+  open,
+  world,
+}) => {
+  const phone = await open('/sign-in');
+  await phone.type({ 'Email or phone number': 'dana@example.con' });
+  await phone.tapEach('Forgot password', 'Send a code', 'Get a new code');
+  await phone.see('We sent a new code');
+  expect(world.outbox.mail).toHaveLength(2);
+  await phone.tap('Back');
+  await expect(phone.field('Email or phone number')).toHaveValue('dana@example.con');
+});
+
 test('a code for a new number goes on to ask the name, and an email can then be added', async ({
   open,
   world,

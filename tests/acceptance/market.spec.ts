@@ -188,3 +188,41 @@ test('Share gives a link to a page that shows a hostile title as text', async ({
     `yallayam://listings/${id}`,
   );
 });
+
+test('an editor opened straight after a save starts from that save', async ({ open, world }) => {
+  const seller = await world.person();
+  const { id } = await postListing(seller);
+  const phone = await open(`/listings/${id}`, { as: seller });
+  await phone.tap('Edit');
+  await phone.type({ Price: '900' });
+  const held = [];
+  await phone.page.route(`${world.url}/listings/${id}`, (route) =>
+    route.request().method() === 'GET' ? held.push(route) : route.continue(),
+  );
+  await phone.tapEach('Save', 'Edit');
+  await phone.see('Edit listing');
+  await held.at(-1).continue();
+  await expect(phone.field('Price')).toHaveValue('900');
+});
+
+test('the market has what was posted while another tab was open', async ({ open, world }) => {
+  const phone = await open('/market', { before: (page) => page.clock.install() });
+  await phone.see('Nothing for sale yet');
+  await phone.tap('Rides');
+  await postListing(await world.person());
+  await phone.page.clock.fastForward(60_000);
+  await phone.tap('Market');
+  await phone.see('Shortboard');
+});
+
+test('a tap outside the filter sheet closes it and drops what was not applied', async ({
+  open,
+}) => {
+  const phone = await open('/market');
+  await phone.tap('Sort and filter');
+  await phone.pick('New');
+  await phone.page.mouse.click(200, 6);
+  await phone.seeNo('Price from');
+  await phone.tap('Sort and filter');
+  await expect(phone.control('New')).not.toBeChecked();
+});

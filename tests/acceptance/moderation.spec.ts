@@ -49,7 +49,6 @@ test('blocking someone hides what they post, live reports too, until it is undon
   await phone.pick('Block this person');
   await phone.see('You can undo it in Settings');
   await phone.pick('Block this person');
-  await phone.tap('Go back');
   await phone.see('Nothing for sale yet');
 
   await Promise.all([phone.page.waitForEvent('websocket'), phone.page.goto(BEACH)]);

@@ -160,3 +160,16 @@ test('alerts are paused, edited and deleted, with a prompt when notifications ar
   await phone.pick('Delete');
   await phone.see('No alerts yet');
 });
+
+test('an approximate position neither verifies a report nor refuses it', async ({
+  open,
+  world,
+}) => {
+  const phone = await open(`/beaches/${hilton.id}`, {
+    as: await world.person(),
+    at: hilton,
+    geolocation: { latitude: hilton.lat + 0.04, longitude: hilton.lng, accuracy: 6000 },
+  });
+  await phone.tapEach('Report now', 'Flat', 'Empty', 'Calm', 'Easy', /^Submit/);
+  await expect(phone.page.getByRole('article')).toContainText('Not verified on site');
+});

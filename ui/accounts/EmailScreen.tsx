@@ -32,8 +32,12 @@ function EmailForm({ user }: { user: User }): ReactNode {
   });
   const proof = useForm({
     schema: setEmail.input,
-    initial: { code: '' },
-    toInput: ({ code }) => ({ ...address.values, code }),
+    initial: { code: '', currentPassword: '' },
+    toInput: ({ code, currentPassword }) => ({
+      ...address.values,
+      code,
+      currentPassword: currentPassword || undefined,
+    }),
     save: (input) => save({ input }),
     onSaved() {
       toast(t('accounts.emailVerified'));
@@ -50,8 +54,11 @@ function EmailForm({ user }: { user: User }): ReactNode {
     >
       <Panel>
         <CodeField sentTo={address.values.email} onSubmit={proof.submit} />
+        {user.emailVerified && user.hasPassword && (
+          <TextField name="currentPassword" kind="password" label={t('accounts.currentPassword')} />
+        )}
       </Panel>
-      <Button kind="plain" label={t('accounts.resend')} onPress={() => setCodeSent(false)} />
+      <Button kind="plain" label={t('accounts.changeAddress')} onPress={() => setCodeSent(false)} />
     </FormScreen>
   ) : (
     <FormScreen

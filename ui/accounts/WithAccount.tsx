@@ -3,7 +3,7 @@ import { getMe } from '../../core/accounts/endpoints';
 import type { User } from '../../core/accounts/user';
 import { useUser } from '../../state/accounts/session';
 import { useRead } from '../../state/api/read';
-import { Editing } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
 
 /** For screens about one's own account. A guest who follows a link to one is asked to sign in. */
 export function WithAccount({

@@ -1,4 +1,6 @@
 /** Signing in as a few steps over one form, so that what was typed carries from each to the next. */
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import {
   logIn,
@@ -13,6 +15,8 @@ import type { InputOf } from '../../core/api/endpoint';
 import { phone, type AnyObjectSchema, type InferType } from '../../core/validation';
 import { useSession } from '../../state/accounts/session';
 import { hasCode, useCall } from '../../state/api/send';
+import { useT } from '../../state/preferences';
+import { useToast } from '../../state/toast';
 import { useForm, type Form } from '../form/useForm';
 import { goBack } from '../Screen';
 
@@ -50,6 +54,9 @@ export function useSignInSteps(first: Step): {
   askAgain(): void;
   form: Form<typeof BLANK>;
 } {
+  const t = useT();
+  const toast = useToast();
+  const navigation = useNavigation();
   const call = useCall();
   const session = useSession();
   const [step, setStep] = useState(first);
@@ -107,5 +114,27 @@ export function useSignInSteps(first: Step): {
     setStep(next);
   }
 
-  return { step, goTo, askAgain: () => goTo(forgot ? 'forgot' : 'askCode'), form };
+  const asking = forgot ? 'forgot' : 'askCode';
+  const before: Partial<Record<Step, Step>> = {
+    askCode: first,
+    forgot: 'login',
+    code: asking,
+    details: asking,
+  };
+  const back = before[step];
+  usePreventRemove(!!back, ({ data }) =>
+    back && !session.current() ? goTo(back) : navigation.dispatch(data.action),
+  );
+
+  async function askAgain(): Promise<void> {
+    try {
+      await call(requestCode, { input: { identifier: form.values.identifier } });
+      goTo('code');
+      toast(t('accounts.resent'));
+    } catch (error) {
+      form.setStatus((error as Error).message);
+    }
+  }
+
+  return { step, goTo, askAgain, form };
 }

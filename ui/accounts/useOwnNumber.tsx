@@ -1,10 +1,10 @@
 import { FormikProvider } from 'formik';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { updateMe } from '../../core/accounts/endpoints';
 import { displayPhone } from '../../core/phone';
 import { object, phone } from '../../core/validation';
+import { useAccountWrite } from '../../state/accounts/account';
 import { useSession } from '../../state/accounts/session';
-import { useCall } from '../../state/api/send';
 import { useT } from '../../state/preferences';
 import { Submit } from '../form/Submit';
 import { useForm } from '../form/useForm';
@@ -13,15 +13,18 @@ import { WhatsAppField } from './fields';
 
 const schema = object({ whatsapp: phone().required() });
 
-function NumberForm({ onSaved }: { onSaved(): void }): ReactNode {
+function NumberForm({
+  start,
+  onDone,
+}: {
+  start: string;
+  onDone(whatsapp: string): void;
+}): ReactNode {
   const t = useT();
-  const call = useCall();
-  const session = useSession();
   const form = useForm({
     schema,
-    initial: { whatsapp: displayPhone(session.current()?.user.phone ?? '') },
-    save: async (input) => session.update(await call(updateMe, { input })),
-    onSaved,
+    initial: { whatsapp: displayPhone(start) },
+    save: async ({ whatsapp }) => onDone(whatsapp),
   });
   return (
     <FormikProvider value={form}>
@@ -36,10 +39,19 @@ export function useOwnNumber(): () => Promise<boolean> {
   const t = useT();
   const session = useSession();
   const { ask } = usePrompts();
+  const save = useAccountWrite(updateMe);
+  // Kept in case saving it fails.
+  const typed = useRef<string>(undefined);
   return async () => {
     if (!(await session.ensure())) return false;
-    if (!session.current()?.user.whatsapp)
-      await ask(t('accounts.numberNeeded'), (close) => <NumberForm onSaved={close} />);
-    return !!session.current()?.user.whatsapp;
+    const user = session.current()?.user;
+    if (user?.whatsapp) return true;
+    const whatsapp = await ask<string>(t('accounts.numberNeeded'), (answer) => (
+      <NumberForm start={typed.current ?? user?.phone ?? ''} onDone={answer} />
+    ));
+    if (!whatsapp) return false;
+    typed.current = whatsapp;
+    await save({ input: { whatsapp } });
+    return true;
   };
 }

@@ -21,7 +21,8 @@ import { Row } from '../Flow';
 import { BeachField } from '../forecast/BeachPicker';
 import { DateField } from '../form/DateField';
 import { Field, useField } from '../form/Field';
-import { Editing, FormScreen } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
+import { FormScreen } from '../form/FormScreen';
 import { Pair } from '../form/Pair';
 import { Submit } from '../form/Submit';
 import { TextField } from '../form/TextField';
@@ -160,7 +161,10 @@ export const NewAlertScreen = ({ beachId = '' }: { beachId?: string }): ReactNod
 
 export function EditAlertScreen({ id }: { id: string }): ReactNode {
   return (
-    <Editing title={useT()('alerts.one')} reading={useRead(getAlert, { params: { id } })}>
+    <Editing
+      title={useT()('alerts.one')}
+      reading={useRead(getAlert, { params: { id } }, { fresh: true })}
+    >
       {(alert) => <AlertEditor alert={alert} />}
     </Editing>
   );

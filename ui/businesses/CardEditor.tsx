@@ -11,7 +11,8 @@ import { useUploads } from '../../state/media/uploads';
 import { useLocale, useT } from '../../state/preferences';
 import { WhatsAppField } from '../accounts/fields';
 import { ChoiceField } from '../form/ChoiceField';
-import { Editing, FormScreen } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
+import { FormScreen } from '../form/FormScreen';
 import { Submit } from '../form/Submit';
 import { TextField } from '../form/TextField';
 import { useForm } from '../form/useForm';
@@ -100,7 +101,7 @@ function CardForm({ card }: { card: OwnCard | null }): ReactNode {
 
 export function CardEditor(): ReactNode {
   return (
-    <Editing title={useT()('businesses.edit')} reading={useRead(getMyCard, {})}>
+    <Editing title={useT()('businesses.edit')} reading={useRead(getMyCard, {}, { fresh: true })}>
       {(card) => <CardForm card={card} />}
     </Editing>
   );

@@ -14,7 +14,8 @@ import { useUploads } from '../../state/media/uploads';
 import { useNow } from '../../state/now';
 import { useT } from '../../state/preferences';
 import { DateField } from '../form/DateField';
-import { Editing, FormScreen } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
+import { FormScreen } from '../form/FormScreen';
 import { Pair } from '../form/Pair';
 import { Submit } from '../form/Submit';
 import { TextField } from '../form/TextField';
@@ -75,7 +76,7 @@ export function EditPromotionScreen({ id }: { id: string }): ReactNode {
   return (
     <Editing
       title={useT()('businesses.promotion')}
-      reading={useRead(getPromotion, { params: { id } })}
+      reading={useRead(getPromotion, { params: { id } }, { fresh: true })}
     >
       {(promotion) => <PromotionEditor promotion={promotion} />}
     </Editing>

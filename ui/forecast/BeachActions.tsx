@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { screens } from '../../core/screens';
 import { useGate } from '../../state/accounts/gate';
-import { useFavouriteIds, useSetFavourite } from '../../state/forecast';
+import { useFavouriteIds, useSetFavourite } from '../../state/favourites';
 import { useT } from '../../state/preferences';
 import { Button, IconButton } from '../Button';
 import { Row } from '../Flow';

@@ -2,7 +2,8 @@
 import { useState, type ReactNode } from 'react';
 import { beachCity, searchBeaches, shortBeachName } from '../../core/forecast/beach';
 import { sortBeaches } from '../../core/forecast/listOrder';
-import { useBeachName, useFavouriteIds, useForecast } from '../../state/forecast';
+import { useFavouriteIds } from '../../state/favourites';
+import { useBeachName, useForecast } from '../../state/forecast';
 import { useHere } from '../../state/location';
 import { useLocale, useT } from '../../state/preferences';
 import { Blank } from '../Blank';

@@ -2,12 +2,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { FormikProvider } from 'formik';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import type { Reading } from '../../state/api/read';
 import { useT } from '../../state/preferences';
 import { gap } from '../../theme';
-import { Pending } from '../Pending';
 import { usePrompts } from '../Prompts';
 import { Screen, Scroll, type ScreenProps } from '../Screen';
 import { RevealContext } from './Field';
@@ -60,24 +58,6 @@ export function FormScreen<Values>({
         </Scroll>
       </Screen>
     </FormikProvider>
-  );
-}
-
-interface EditingProps<T> {
-  title: string;
-  reading: Reading<T>;
-  children(thing: T): ReactNode;
-}
-
-/** Waits for the thing to edit, and from then on keeps its form, whatever becomes of the reading. */
-export function Editing<T>({ title, reading, children }: EditingProps<T>): ReactNode {
-  const [last, setLast] = useState(reading.data);
-  if (reading.data !== undefined && reading.data !== last) setLast(reading.data);
-  if (last !== undefined) return children(last);
-  return (
-    <Screen title={title}>
-      <Pending reading={reading} />
-    </Screen>
   );
 }
 

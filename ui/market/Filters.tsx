@@ -42,14 +42,16 @@ interface Props {
 export function Filters({ filter, boards, onChange }: Props): ReactNode {
   const t = useT();
   const [open, setOpen] = useState(false);
+  const [applied, setApplied] = useState(NONE);
   const form = useForm({
     schema: typedFilters,
     initial: NONE,
     toInput: (values) => (boards ? values : { ...values, ...ANY_BOARD }),
-    save: async (chosen) => apply(chosen),
+    save: async (chosen, typed) => apply(chosen, typed),
   });
 
-  function apply(chosen: Filter): void {
+  function apply(chosen: Filter, typed: typeof NONE): void {
+    setApplied(typed);
     onChange(chosen);
     setOpen(false);
   }
@@ -60,7 +62,10 @@ export function Filters({ filter, boards, onChange }: Props): ReactNode {
         kind={isFiltered(filter) ? 'filled' : 'quiet'}
         icon={SlidersHorizontalIcon}
         label={t('market.filters')}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          form.resetForm({ values: applied });
+          setOpen(true);
+        }}
       />
       <Sheet open={open} title={t('market.filters')} onClose={() => setOpen(false)}>
         <ChoiceField
@@ -103,14 +108,7 @@ export function Filters({ filter, boards, onChange }: Props): ReactNode {
           </>
         )}
         <Submit form={form} label={t('market.showResults')} />
-        <Button
-          kind="plain"
-          label={t('market.clearFilters')}
-          onPress={() => {
-            form.resetForm();
-            apply({});
-          }}
-        />
+        <Button kind="plain" label={t('market.clearFilters')} onPress={() => apply({}, NONE)} />
       </Sheet>
     </FormikProvider>
   );

@@ -26,7 +26,8 @@ import { useUploads } from '../../state/media/uploads';
 import { useT } from '../../state/preferences';
 import { WhatsAppField } from '../accounts/fields';
 import { ChoiceField } from '../form/ChoiceField';
-import { Editing, FormScreen } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
+import { FormScreen } from '../form/FormScreen';
 import { Pair } from '../form/Pair';
 import { Submit } from '../form/Submit';
 import { TextField } from '../form/TextField';
@@ -57,7 +58,7 @@ export function ListingEditor({ listing }: { listing?: Listing }): ReactNode {
       size: listing?.size ?? '',
       description: listing?.description ?? '',
       city: listing?.city ?? '',
-      whatsapp: displayPhone(listing?.whatsapp ?? user?.whatsapp ?? ''),
+      whatsapp: displayPhone(listing?.whatsapp ?? user?.whatsapp ?? user?.phone ?? ''),
     },
     toInput: withFittingDetails,
     async save(fields) {
@@ -136,7 +137,10 @@ export function ListingEditor({ listing }: { listing?: Listing }): ReactNode {
 
 export function EditListingScreen({ id }: { id: string }): ReactNode {
   return (
-    <Editing title={useT()('market.edit')} reading={useRead(getListing, { params: { id } })}>
+    <Editing
+      title={useT()('market.edit')}
+      reading={useRead(getListing, { params: { id } }, { fresh: true })}
+    >
       {(listing) => <ListingEditor listing={listing} />}
     </Editing>
   );

@@ -11,7 +11,10 @@ import { useToast } from '../../state/toast';
 import { IconButton } from '../Button';
 import { DotsThreeIcon, EyeSlashIcon, FlagIcon, LockSimpleIcon, ProhibitIcon } from '../icons';
 import { usePrompts, type Choice } from '../Prompts';
+import { goBack } from '../Screen';
 import { useSuspend } from './useSuspend';
+
+const FILL_A_SCREEN = ['listing', 'ride', 'business'];
 
 export function ItemMenu({ authorId, ...target }: Target & { authorId: string | null }): ReactNode {
   const t = useT();
@@ -46,6 +49,7 @@ export function ItemMenu({ authorId, ...target }: Target & { authorId: string | 
       return;
     await sendBlock({ params: { userId } });
     toast(t('moderation.blockDone'));
+    if (FILL_A_SCREEN.includes(target.targetType)) goBack();
   }
 
   const moderates = user?.role === 'moderator';

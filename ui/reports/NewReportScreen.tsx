@@ -26,6 +26,10 @@ import { Panel } from '../Panel';
 import { goBack } from '../Screen';
 import { Txt } from '../Txt';
 
+/** A phone that shares only an approximate position cannot show that it is at the beach, or not. */
+const unlessVague = (where: Whereabouts): Whereabouts =>
+  where.status === 'found' && where.accuracyM > 1000 ? { status: 'noFix' } : where;
+
 /** Says, before anything is filled in, what will become of a report sent from here. */
 function OnSite({
   beach,
@@ -77,7 +81,7 @@ export function NewReportScreen({ id: beachId }: { id: string }): ReactNode {
   const [where, setWhere] = useState<Whereabouts>({ status: 'locating' });
   useEffect(() => {
     if (where.status !== 'locating') return;
-    fix.current = locate();
+    fix.current = locate().then(unlessVague);
     void fix.current.then(setWhere);
   }, [locate, where.status]);
 

@@ -17,16 +17,17 @@ import { Txt } from '../Txt';
 interface Props {
   rideId: string;
   chatLine: string;
-  /** The ride is still on, so a seat can be taken back. */
-  removable: boolean;
+  /** Joiners can be contacted or removed only until the ride is over. */
+  stillOn: boolean;
 }
 
-function Joiner({ person, rideId, chatLine, removable }: Props & { person: Person }): ReactNode {
+function Joiner({ person, rideId, chatLine, stillOn }: Props & { person: Person }): ReactNode {
   const t = useT();
   const { pass } = useGate();
   const { confirm } = usePrompts();
   const remove = useWrite(removeJoiner, SHOWS_RIDES);
   const args = { params: { id: rideId, userId: person.id } };
+  const chat = useWhatsApp(contactJoiner, args, chatLine);
   const question = {
     title: t('rides.removeQuestion', { name: isolate(person.displayName) }),
     body: t('rides.removeBody'),
@@ -34,8 +35,8 @@ function Joiner({ person, rideId, chatLine, removable }: Props & { person: Perso
   };
   return (
     <PersonLine person={person}>
-      <IconButton {...useWhatsApp(contactJoiner, args, chatLine)} />
-      {removable && (
+      {stillOn && <IconButton {...chat} />}
+      {stillOn && (
         <IconButton
           kind="danger"
           icon={XIcon}

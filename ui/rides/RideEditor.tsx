@@ -22,7 +22,8 @@ import { useOwnNumber } from '../accounts/useOwnNumber';
 import { BeachField } from '../forecast/BeachPicker';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
-import { Editing, FormScreen } from '../form/FormScreen';
+import { Editing } from '../form/Editing';
+import { FormScreen } from '../form/FormScreen';
 import { Pair } from '../form/Pair';
 import { Submit } from '../form/Submit';
 import { TextField } from '../form/TextField';
@@ -164,7 +165,10 @@ export function NewRideScreen({
 
 export function EditRideScreen({ id }: { id: string }): ReactNode {
   return (
-    <Editing title={useT()('rides.edit')} reading={useRead(getRide, { params: { id } })}>
+    <Editing
+      title={useT()('rides.edit')}
+      reading={useRead(getRide, { params: { id } }, { fresh: true })}
+    >
       {(ride) => <RideEditor ride={ride} />}
     </Editing>
   );

@@ -37,7 +37,7 @@ function Details({ ride, chatLine }: { ride: RideDetail; chatLine: string }): Re
       {isOn(ride) && hasLeft(ride, now) && <Banner mood="caution" text={t('rides.hasLeft')} />}
       <RideBody ride={ride} driveMinutes={minutes} />
       {joiners && ride.type === 'offer' && (
-        <Joiners people={joiners} rideId={ride.id} chatLine={chatLine} removable={isOn(ride)} />
+        <Joiners people={joiners} rideId={ride.id} chatLine={chatLine} stillOn={isOn(ride)} />
       )}
       {offers?.length === 0 && joiners && <Banner text={t('rides.noOffersYet')} />}
       {!!offers?.length && (

@@ -4,7 +4,16 @@ import { formatDay } from '../../core/format';
 import { listRides } from '../../core/rides/endpoints';
 import { MAX_DAYS_AHEAD, RIDE_TYPES, type RideType } from '../../core/rides/ride';
 import { screens } from '../../core/screens';
-import { MINUTE, israelDate, plusDays, type IsoDate } from '../../core/time';
+import {
+  HOUR,
+  MINUTE,
+  fromIsraelClock,
+  israelDate,
+  plusDays,
+  startOfHour,
+  toMs,
+  type IsoDate,
+} from '../../core/time';
 import { useGate } from '../../state/accounts/gate';
 import { useReadList } from '../../state/api/read';
 import { useBeachName } from '../../state/forecast';
@@ -33,8 +42,11 @@ function Rides({ toBeach }: { toBeach?: string }): ReactNode {
     { input: { type, beachId, date } },
     { saved: !beachId && !date, refetchInterval: 2 * MINUTE },
   );
+  const departAt =
+    date &&
+    new Date(Math.max(toMs(fromIsraelClock(date, 6)), startOfHour(now) + HOUR)).toISOString();
   const post = (kind: RideType): void =>
-    pass(() => router.push(screens.newRide({ type: kind, beachId })));
+    pass(() => router.push(screens.newRide({ type: kind, beachId, departAt })));
   // Whoever finds no offer needs a ride, and whoever finds no request has one to give.
   const mine = type === 'offer' ? 'request' : 'offer';
 

@@ -21,6 +21,8 @@ export const accounts = {
   code: 'One-time code',
   sendCode: 'Send a code',
   resend: 'Get a new code',
+  resent: 'We sent a new code.',
+  changeAddress: 'Change the address or send again',
   codeSent: 'We sent 6 digits to {{to}}. They are good for {{minutes}} minutes.',
   badCode: 'The code has 6 digits.',
   onlyEmail: 'Codes are sent by email only.',
@@ -59,6 +61,7 @@ export const accounts = {
     copy: 'Copy the number',
     copied: 'The number is copied.',
   },
+  anotherAccount: 'Nothing was sent, because you signed in to a different account.',
   formerMember: 'A former member',
   signOut: 'Sign out',
   deletion: {

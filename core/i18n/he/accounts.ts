@@ -23,6 +23,8 @@ export const accounts: Hebrew<'accounts'> = {
   code: 'קוד חד־פעמי',
   sendCode: 'שליחת קוד',
   resend: 'קבלת קוד חדש',
+  resent: 'שלחנו קוד חדש.',
+  changeAddress: 'שינוי הכתובת או שליחה חוזרת',
   codeSent: 'שלחנו 6 ספרות אל {{to}}. הקוד תקף ל־{{minutes}} דקות.',
   badCode: 'בקוד יש 6 ספרות.',
   onlyEmail: 'הקודים נשלחים באימייל בלבד.',
@@ -59,6 +61,7 @@ export const accounts: Hebrew<'accounts'> = {
     copy: 'העתקת המספר',
     copied: 'המספר הועתק.',
   },
+  anotherAccount: 'לא נשלח דבר, כי התחברת לחשבון אחר.',
   formerMember: 'חשבון שנמחק',
   signOut: 'התנתקות',
   deletion: {
