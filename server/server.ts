@@ -1,6 +1,5 @@
 /** Starts and stops a whole server, built from the ports that an entry hands in. */
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
@@ -8,6 +7,7 @@ import { createDb } from './db/db';
 import { createEvents } from './db/events';
 import { migrate } from './db/migrate';
 import { createFeatures } from './features';
+import { createHttpServer } from './http/httpServer';
 import { createScheduler, type Scheduler } from './jobs';
 import type { Ports, Services } from './ports';
 
@@ -43,7 +43,7 @@ export async function startServer(
     features.flatMap((feature) => feature.jobs ?? []),
     services,
   );
-  const http = createServer({ keepAliveTimeout: 65_000 }, createApp(services, features, first));
+  const http = createHttpServer(createApp(services, features, first));
 
   await events.start();
   for (const feature of features) await feature.start?.(http);

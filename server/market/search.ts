@@ -97,7 +97,9 @@ export async function searchListings(
     FROM ${await foundBy(call, search, by, matchShare)}
       AND l.expires_at > ${call.now} AND ${shownTo(call.user?.id, sql`l.seller_id`)}
     ORDER BY ${by.order} LIMIT ${raw(String(PAGE_SIZE + 1))}`;
-  const rows = await call.db.rows<Row>(query, { prepared: true });
+  // A kept plan would take every range for a narrow one.
+  const prepared = !Object.keys(search).some((name) => /^(min|max)/.test(name));
+  const rows = await call.db.rows<Row>(query, { prepared });
   return toPage(rows, PAGE_SIZE, by.keyOf, (row) => ({
     id: row.id,
     title: row.title,
