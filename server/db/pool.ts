@@ -16,8 +16,6 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     connectionString,
     types,
     max: 16,
-    // The default cost assumes spinning disks, and makes a search read a whole table past its index.
-    options: '-c random_page_cost=1.1 -c jit=off',
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,

@@ -1,6 +1,6 @@
 /**
  * Estimates what share of listings match a search, from a sample of the market kept in memory.
- * PostgreSQL's own guess rests on a hundred rows and on each condition apart, so it would read the
+ * PostgreSQL would guess from a hundred rows and each condition apart, and so read the
  * whole table for גלשן among the wetsuits. An old sample costs time, never a wrong result.
  */
 import { MINUTE } from '../../core/time';

@@ -56,12 +56,12 @@ const within = (column: Sql, least?: number | null, most?: number | null): (Sql 
 
 /**
  * Common words fill a page soonest by reading the market in order, and rare ones through the trigram
- * index. `OFFSET 0` keeps PostgreSQL from merging the two steps and choosing the other way.
+ * index. `OFFSET 0` hides the order from PostgreSQL, which would otherwise read by it.
  */
 async function foundBy(
   call: Viewing,
   search: Search,
-  { order, after, commonFrom }: Ordering,
+  { after, commonFrom }: Ordering,
   matchShare: MatchShare,
 ): Promise<Sql> {
   const needles = stemsOf(search.q);
@@ -73,11 +73,10 @@ async function foundBy(
     ...within(sql`l.litres`, search.minLitres, search.maxLitres),
     after,
   ]);
-  if (needles.length === 0) return sql`listings l WHERE ${shelf} AND ${filters}`;
-  if ((await matchShare(call, needles, search.category)) > commonFrom) {
+  if (needles.length === 0 || (await matchShare(call, needles, search.category)) > commonFrom) {
     // strpos can use no index, but reads Hebrew four times as fast as LIKE.
     const words = allOf(needles.map((needle) => sql`strpos(l.search_text, ${needle}) > 0`));
-    return sql`(SELECT * FROM listings l WHERE ${shelf} AND ${filters} ORDER BY ${order} OFFSET 0) l WHERE ${words}`;
+    return sql`listings l WHERE ${shelf} AND ${filters} AND ${words}`;
   }
   const words = allOf(containing(sql`l.search_text`, needles));
   return sql`(SELECT * FROM listings l WHERE ${shelf} AND ${words} OFFSET 0) l WHERE ${filters}`;

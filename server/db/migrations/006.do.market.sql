@@ -41,6 +41,8 @@ CREATE INDEX category_by_price ON listings (category, price_ils, id, length_in, 
   WHERE state = 'active' AND hidden_at IS NULL;
 CREATE INDEX listings_search ON listings USING gin (search_text gin_trgm_ops, category)
   WITH (fastupdate = off) WHERE state = 'active' AND hidden_at IS NULL;
+-- With no sample of it to try each LIKE on, the planner is quicker and always takes that index.
+ALTER TABLE listings ALTER search_text SET STATISTICS 0;
 
 CREATE TABLE listing_photos (
   listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
