@@ -72,7 +72,8 @@ export function flaggedCases(
       WHERE ${allOf([after && sql`(rank, at, target_id) > (${after.rank}, ${after.at}, ${after.id})`])}
       ORDER BY rank, at, target_id LIMIT ${PAGE_SIZE + 1}
     )
-    SELECT ${COLUMNS}, page.rank, page.at FROM page JOIN targets t USING (target_id)
+    SELECT ${COLUMNS}, page.rank, page.at
+    FROM page, LATERAL (SELECT * FROM targets WHERE target_id = page.target_id LIMIT 1) t
     ORDER BY page.rank, page.at, t.target_id`,
   );
 }
