@@ -33,12 +33,10 @@ export function AddPhoto({ room, onPicked }: Props): ReactNode {
       // Not every picker keeps to the limit.
       if (assets.length > room) toast(t('media.noRoom'));
       onPicked(
-        assets
-          .slice(0, room)
-          .map(({ uri, fileName }, index) => ({
-            uri,
-            name: fileName ?? t('media.numbered', { number: index + 1 }),
-          })),
+        assets.slice(0, room).map(({ uri, fileName }, index) => ({
+          uri,
+          name: fileName ?? t('media.numbered', { number: index + 1 }),
+        })),
       );
     } catch {
       toast(t('problems.not_a_photo'));
