@@ -36,11 +36,14 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+function OncePainted({ children }: { children: ReactNode }): ReactNode {
+  return usePainted() && children;
+}
+
 export function Screen({ title, tab, action, menu, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const t = useT();
   const insets = useSafeAreaInsets();
-  const painted = usePainted();
   const bottom = Math.max(insets.bottom, gap.md);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -57,7 +60,7 @@ export function Screen({ title, tab, action, menu, footer, children }: ScreenPro
         </Row>
       </Row>
       <ClearanceContext value={footer ? 0 : bottom + (tab ? DOCK_HEIGHT : 0)}>
-        <View style={styles.body}>{(painted || !tab) && children}</View>
+        <View style={styles.body}>{tab ? <OncePainted>{children}</OncePainted> : children}</View>
       </ClearanceContext>
       {footer && <Column style={[styles.footer, { paddingBottom: bottom }]}>{footer}</Column>}
     </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 /** One-time codes: six random digits that last ten minutes, work once and allow five tries. */
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_MINUTES } from '../../core/accounts/endpoints';
 import { kindOf } from '../../core/accounts/identifier';
 import { translator, type Locale } from '../../core/i18n';
@@ -7,6 +7,7 @@ import { DAY, HOUR, MINUTE } from '../../core/time';
 import { sql, type Db } from '../db/db';
 import { limiter } from '../http/limits';
 import { Problem } from '../http/problem';
+import { keyedHash } from '../keyedHash';
 import type { Services } from '../ports';
 import type { Attempt } from './passwords';
 
@@ -34,8 +35,7 @@ export function codesOf({ db, settings, log, mailer, smsSender }: Services): Cod
   const fromAddress = limiter(settings, { name: 'code-address', most: 600, perMs: HOUR });
   // Apart from the code's own count, so that asking for a new code brings no new guesses.
   const wrongTries = limiter(settings, { name: 'wrong-code', most: 15, perMs: DAY });
-  const keyed = (text: string): Buffer =>
-    createHmac('sha256', settings.codeSecret).update(text).digest();
+  const keyed = (text: string): Buffer => keyedHash(settings, text);
 
   return {
     async send({ identifier: to, purpose }, locale, { address = '', now }) {

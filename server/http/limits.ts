@@ -1,6 +1,6 @@
 /** Rate limits, counted in PostgreSQL so that all servers share them. */
-import { createHmac } from 'node:crypto';
 import { sql, type Db } from '../db/db';
+import { keyedHash } from '../keyedHash';
 import type { Settings } from '../ports';
 import { Problem } from './problem';
 
@@ -17,10 +17,8 @@ export interface Limiter {
   refund(db: Db, who: string): Promise<void>;
 }
 
-export function limiter({ codeSecret }: Settings, { name, most, perMs }: Limit): Limiter {
-  // Keyed, so that the table tells nobody which addresses and numbers were counted.
-  const keyOf = (who: string): Buffer =>
-    createHmac('sha256', codeSecret).update(`${name} ${who}`).digest();
+export function limiter(settings: Settings, { name, most, perMs }: Limit): Limiter {
+  const keyOf = (who: string): Buffer => keyedHash(settings, `${name} ${who}`);
   return {
     async spend(db, who, now) {
       const { used, resetsAt } = await db.one<{ used: number; resetsAt: string }>(sql`

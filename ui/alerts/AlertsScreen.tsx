@@ -10,12 +10,13 @@ import { useReadList } from '../../state/api/read';
 import { useWrite } from '../../state/api/write';
 import { useBeachName } from '../../state/forecast';
 import { useT } from '../../state/preferences';
-import { Button, IconButton } from '../Button';
+import { AddButton } from '../AddButton';
+import { IconButton } from '../Button';
 import { DeleteButton } from '../DeleteButton';
 import { Facts } from '../Figures';
 import { Row } from '../Flow';
 import { Height, Period, Wind } from '../forecast/Readings';
-import { BellIcon, PencilSimpleIcon, PlusIcon } from '../icons';
+import { BellIcon, PencilSimpleIcon } from '../icons';
 import { List } from '../List';
 import { SwitchRow } from '../Menu';
 import { Panel } from '../Panel';
@@ -71,18 +72,10 @@ function AlertPanel({ alert }: { alert: Alert }): ReactNode {
 
 export function AlertsScreen(): ReactNode {
   const t = useT();
-  const { pass } = useGate();
   return (
     <Screen
       title={t('alerts.title')}
-      footer={
-        <Button
-          kind="filled"
-          icon={PlusIcon}
-          label={t('alerts.add')}
-          onPress={() => pass(() => router.push(screens.newAlert()))}
-        />
-      }
+      footer={<AddButton label={t('alerts.add')} onPress={() => router.push(screens.newAlert())} />}
     >
       <List
         reading={useReadList(listAlerts, {})}

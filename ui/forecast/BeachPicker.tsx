@@ -13,8 +13,7 @@ import { MagnifyingGlassIcon, StarIcon, WavesIcon } from '../icons';
 import { Mark } from '../Mark';
 import { Divided, MenuRow } from '../Menu';
 import { Pending } from '../Pending';
-import { SearchPill } from '../SearchPill';
-import { Sheet } from '../Sheet';
+import { SearchSheet } from '../SearchSheet';
 
 interface Props {
   open: boolean;
@@ -58,24 +57,23 @@ function Matches({ query, onPick }: { query: string; onPick: Props['onPick'] }):
 
 export function BeachPicker({ open, onClose, onPick }: Props): ReactNode {
   const t = useT();
-  const [query, setQuery] = useState('');
   return (
-    <Sheet
-      size="tall"
+    <SearchSheet
       open={open}
       title={t('forecast.chooseBeach')}
       onClose={onClose}
-      onGone={() => setQuery('')}
-      top={<SearchPill label={t('forecast.search')} value={query} onChange={setQuery} />}
+      searchLabel={t('forecast.search')}
     >
-      <Matches
-        query={query}
-        onPick={(id) => {
-          onPick(id);
-          onClose();
-        }}
-      />
-    </Sheet>
+      {(query) => (
+        <Matches
+          query={query}
+          onPick={(id) => {
+            onPick(id);
+            onClose();
+          }}
+        />
+      )}
+    </SearchSheet>
   );
 }
 

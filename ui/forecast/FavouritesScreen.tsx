@@ -6,9 +6,9 @@ import { useGate } from '../../state/accounts/gate';
 import { useFavouriteIds, useFavourites, useSetFavourite } from '../../state/favourites';
 import { useForecast } from '../../state/forecast';
 import { useLocale, useT } from '../../state/preferences';
-import { Button } from '../Button';
+import { AddButton } from '../AddButton';
 import { Column, Row } from '../Flow';
-import { PlusIcon, StarIcon } from '../icons';
+import { StarIcon } from '../icons';
 import { List } from '../List';
 import { MenuRow } from '../Menu';
 import { PanelSlice } from '../Panel';
@@ -32,14 +32,7 @@ export function FavouritesScreen(): ReactNode {
   return (
     <Screen
       title={t('forecast.favourites')}
-      footer={
-        <Button
-          kind="filled"
-          icon={PlusIcon}
-          label={t('forecast.addBeach')}
-          onPress={() => pass(() => setPicking(true))}
-        />
-      }
+      footer={<AddButton label={t('forecast.addBeach')} onPress={() => setPicking(true)} />}
     >
       <List
         joined

@@ -6,13 +6,12 @@ import { listMyListings } from '../../core/market/endpoints';
 import { priceText, type Listing } from '../../core/market/listing';
 import { screens } from '../../core/screens';
 import { israelDate } from '../../core/time';
-import { useGate } from '../../state/accounts/gate';
 import { useReadList } from '../../state/api/read';
 import { useT } from '../../state/preferences';
 import { corner, gap } from '../../theme';
-import { Button } from '../Button';
+import { AddButton } from '../AddButton';
 import { Column } from '../Flow';
-import { PlusIcon, TagIcon } from '../icons';
+import { TagIcon } from '../icons';
 import { List } from '../List';
 import { Photo } from '../media/Photo';
 import { Panel } from '../Panel';
@@ -52,17 +51,11 @@ function OwnListing({ listing }: { listing: Listing }): ReactNode {
 
 export function MyListingsScreen(): ReactNode {
   const t = useT();
-  const { pass } = useGate();
   return (
     <Screen
       title={t('market.mine')}
       footer={
-        <Button
-          kind="filled"
-          icon={PlusIcon}
-          label={t('market.post')}
-          onPress={() => pass(() => router.push(screens.newListing))}
-        />
+        <AddButton label={t('market.post')} onPress={() => router.push(screens.newListing)} />
       }
     >
       <List

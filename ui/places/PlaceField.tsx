@@ -14,8 +14,7 @@ import { PickerField } from '../form/PickerField';
 import { CrosshairIcon, MapPinIcon } from '../icons';
 import { Divided, MenuRow } from '../Menu';
 import { Pending } from '../Pending';
-import { SearchPill } from '../SearchPill';
-import { Sheet } from '../Sheet';
+import { SearchSheet } from '../SearchSheet';
 
 function Matches({ query, onPick }: { query: string; onPick(place: Place): void }): ReactNode {
   const t = useT();
@@ -73,7 +72,6 @@ export function PlaceField({
   const t = useT();
   const { value, set } = useField<string>(field.name);
   const [open, setOpen] = useState(false);
-  const [query, setQuery] = useState('');
 
   function pick(place: Place): void {
     setOpen(false);
@@ -84,16 +82,14 @@ export function PlaceField({
   return (
     <>
       <PickerField {...field} icon={MapPinIcon} shown={value} onPress={() => setOpen(true)} />
-      <Sheet
-        size="tall"
+      <SearchSheet
         open={open}
         title={field.label}
         onClose={() => setOpen(false)}
-        onGone={() => setQuery('')}
-        top={<SearchPill label={t('places.search')} value={query} onChange={setQuery} />}
+        searchLabel={t('places.search')}
       >
-        <Matches query={query} onPick={pick} />
-      </Sheet>
+        {(query) => <Matches query={query} onPick={pick} />}
+      </SearchSheet>
     </>
   );
 }

@@ -2,27 +2,20 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { listMyRides } from '../../core/rides/endpoints';
 import { screens } from '../../core/screens';
-import { useGate } from '../../state/accounts/gate';
 import { useReadList } from '../../state/api/read';
 import { useT } from '../../state/preferences';
-import { Button } from '../Button';
-import { CarIcon, PlusIcon } from '../icons';
+import { AddButton } from '../AddButton';
+import { CarIcon } from '../icons';
 import { Screen } from '../Screen';
 import { RideList } from './RideList';
 
 export function MyRidesScreen(): ReactNode {
   const t = useT();
-  const { pass } = useGate();
   return (
     <Screen
       title={t('rides.mine')}
       footer={
-        <Button
-          kind="filled"
-          icon={PlusIcon}
-          label={t('rides.post')}
-          onPress={() => pass(() => router.push(screens.newRide({})))}
-        />
+        <AddButton label={t('rides.post')} onPress={() => router.push(screens.newRide({}))} />
       }
     >
       <RideList
