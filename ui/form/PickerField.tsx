@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useT } from '../../state/preferences';
 import type { Glyph } from '../icons';
 import { Mark } from '../Mark';
@@ -17,11 +18,13 @@ interface Props extends FieldProps {
 export function PickerField({ icon, shown, onPress, ...field }: Props): ReactNode {
   const t = useT();
   const { error } = useField(field.name);
+  // On a narrower phone, half a row cannot hold both an icon and a date.
+  const roomy = useWindowDimensions().width >= 360;
   const text = shown || t('common.choose');
   return (
     <Field {...field}>
       <Tap aria-label={`${field.label}: ${text}`} onPress={onPress} style={useBoxStyle(!!error)}>
-        <Mark icon={icon} />
+        {roomy && <Mark icon={icon} />}
         <Txt written grow tone={shown ? 'heading' : 'muted'}>
           {text}
         </Txt>
